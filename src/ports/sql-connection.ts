@@ -1,0 +1,8 @@
+export type SqlValue = string | number | null;
+
+export interface SqlConnection {
+  /** Runs one or more statements that take no parameters. */
+  executeScript(sql: string): Promise<void>;
+  /** Runs one statement and returns its rows, each as an array of column values. */
+  executeStatement(sql: string, parameters: SqlValue[]): Promise<SqlValue[][]>;
+}

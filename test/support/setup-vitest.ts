@@ -1,0 +1,4 @@
+import { afterEach } from 'vitest';
+import { runCleanupTasks } from './cleanup';
+
+afterEach(runCleanupTasks);
