@@ -1,0 +1,42 @@
+// Packages that ship untranspiled JSX or ES modules.
+const transformedPackages = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  'standard-navigation',
+  '@shopify/flash-list',
+  'immer',
+  'make-plural',
+  'music-metadata',
+  'strtok3',
+  'token-types',
+  'media-typer',
+  'win-guid',
+  'uint8array-extras',
+  '@borewit',
+  '@tokenizer',
+];
+
+const createProject = (platform) => ({
+  preset: `jest-expo/${platform}`,
+  displayName: platform,
+  roots: ['<rootDir>/src', '<rootDir>/test'],
+  testMatch: ['**/*.test.tsx'],
+  resolver: 'react-native-worklets/jest/resolver.js',
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+  transformIgnorePatterns: [
+    `/node_modules/(?!(${transformedPackages.join('|')}))`,
+    '/node_modules/react-native-reanimated/plugin/',
+    '/node_modules/@react-native/babel-preset/',
+  ],
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/test/support/setup-jest.ts'],
+});
+
+module.exports = {
+  projects: [createProject('ios'), createProject('android')],
+  testTimeout: 120_000,
+  // Each test file loads all of React Native, which Jest never fully releases.
+  workerIdleMemoryLimit: '1500MB',
+};
