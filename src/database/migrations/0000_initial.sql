@@ -64,6 +64,13 @@ CREATE TABLE `playlists` (
 	`searchText` text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `indexedSearchItems` (
+	`kind` text NOT NULL,
+	`id` text NOT NULL,
+	`signature` text NOT NULL,
+	PRIMARY KEY(`kind`, `id`)
+);
+--> statement-breakpoint
 CREATE TABLE `tracks` (
 	`id` text PRIMARY KEY NOT NULL,
 	`storage` text NOT NULL,
