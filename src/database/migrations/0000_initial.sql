@@ -22,6 +22,27 @@ CREATE TABLE `albums` (
 --> statement-breakpoint
 CREATE INDEX `albumsBySortKey` ON `albums` (`sortKey`,`id`);--> statement-breakpoint
 CREATE INDEX `albumsByAlbumKey` ON `albums` (`albumKey`);--> statement-breakpoint
+CREATE TABLE `artistInfo` (
+	`artistName` text PRIMARY KEY NOT NULL,
+	`source` text NOT NULL,
+	`sourceId` text NOT NULL,
+	`pageUrl` text NOT NULL,
+	`bio` text,
+	`imageUrl` text,
+	`localImagePath` text,
+	`imageSizeBytes` integer NOT NULL,
+	`fetchedAt` integer NOT NULL,
+	`userOverride` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `coverLookups` (
+	`albumId` text PRIMARY KEY NOT NULL,
+	`artistName` text NOT NULL,
+	`imageSizeBytes` integer NOT NULL,
+	`fetchedAt` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `coverLookupsByArtistName` ON `coverLookups` (`artistName`);--> statement-breakpoint
 CREATE TABLE `artists` (
 	`id` text PRIMARY KEY NOT NULL,
 	`name` text NOT NULL,
