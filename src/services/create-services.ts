@@ -1,6 +1,10 @@
 import { createDatabase } from '@/database/database';
 import type { Ports } from '@/ports';
 import { createToasts } from '@/stores/toast.store';
+import { createArtistInfoService } from './artist-info/artist-info.service';
+import { createLibraryServices } from './library/create-library-services';
+import { createPlayerServices } from './playback/create-player-services';
+import { localTrackAccess } from './playback/track-access';
 import { createSettingsService } from './settings/settings.service';
 import { createStartupService } from './startup/startup.service';
 
@@ -8,16 +12,23 @@ export type Services = ReturnType<typeof createServices>;
 
 /** Constructs every service. Nothing runs until `startup.startServices()`. */
 export function createServices(ports: Ports) {
-  const database = createDatabase(ports.sqlConnection);
   const toasts = createToasts();
-  const settings = createSettingsService({ ...ports, toasts });
+  const core = {
+    database: createDatabase(ports.sqlConnection),
+    settings: createSettingsService({ ...ports, toasts }),
+    toasts,
+  };
+  const collection = createLibraryServices({ ...ports, ...core });
+  const base = { ...ports, ...core, ...collection };
+
+  const player = createPlayerServices({ ...base, trackAccess: localTrackAccess });
+  const artistInfo = createArtistInfoService(base);
 
   const startup = createStartupService({
-    database,
-    settings,
-    essentialServices: [],
-    backgroundServices: [],
+    ...core,
+    essentialServices: [collection.library, player.playback, player.sleepTimer, player.sound],
+    backgroundServices: [collection.scan],
   });
 
-  return { database, toasts, settings, startup };
+  return { ...core, ...collection, ...player, artistInfo, startup };
 }

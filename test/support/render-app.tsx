@@ -1,7 +1,10 @@
 import { render } from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
 import { getMockContext } from 'expo-router/build/testing-library/mock-config';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ServicesProvider } from '@/components/app/ServicesProvider';
+import { OverlayHost } from '@/components/ui';
 import type { TestApp } from './create-test-app';
 
 /** Renders the real routes over `app`'s services, starting at `location`. */
@@ -15,5 +18,13 @@ export function renderApp(app: TestApp, location = '/') {
 
 /** Renders one component over `app`'s services, without the router. */
 export function renderWithServices(app: TestApp, element: React.ReactNode) {
-  return render(<ServicesProvider services={app.services}>{element}</ServicesProvider>);
+  return render(
+    <ServicesProvider services={app.services}>
+      <GestureHandlerRootView>
+        <SafeAreaProvider>
+          <OverlayHost>{element}</OverlayHost>
+        </SafeAreaProvider>
+      </GestureHandlerRootView>
+    </ServicesProvider>,
+  );
 }

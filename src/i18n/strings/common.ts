@@ -17,6 +17,11 @@ export const common = defineStrings({
     variousArtists: 'Various Artists',
     songCount: { one: '%{count} song', other: '%{count} songs' },
     albumCount: { one: '%{count} album', other: '%{count} albums' },
+    size: {
+      kilobytes: '%{value}\u00a0KB',
+      megabytes: '%{value}\u00a0MB',
+      gigabytes: '%{value}\u00a0GB',
+    },
     saveFailed: 'That change couldn’t be saved. Free up some space and try again.',
     settingsUnreadable:
       'Your settings couldn’t be read. They’ve been kept, and Clarino is using the defaults.',
@@ -37,6 +42,11 @@ export const common = defineStrings({
     variousArtists: 'Artistes divers',
     songCount: { one: '%{count} morceau', other: '%{count} morceaux' },
     albumCount: { one: '%{count} album', other: '%{count} albums' },
+    size: {
+      kilobytes: '%{value}\u00a0Ko',
+      megabytes: '%{value}\u00a0Mo',
+      gigabytes: '%{value}\u00a0Go',
+    },
     saveFailed: 'Cette modification n’a pas pu être enregistrée. Libérez de l’espace et réessayez.',
     settingsUnreadable:
       'Vos réglages sont illisibles. Ils sont conservés, et Clarino utilise les réglages par défaut.',

@@ -1,0 +1,1 @@
+export { ArtistSourcesScreen as default } from '@/screens/ArtistSourcesScreen';

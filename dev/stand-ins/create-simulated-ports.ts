@@ -1,0 +1,34 @@
+import type { KeyValueStorage } from '@/ports/key-value-storage';
+import { createSimulatedArtistSource } from './simulated-artist-source';
+import { createSimulatedAudioRoute } from './simulated-audio-route';
+import { createSimulatedDevice } from './simulated-device';
+import { createSimulatedHandsFreePorts } from './simulated-hands-free';
+import { createSimulatedMediaSession } from './simulated-media-session';
+import { createSimulatedNetwork } from './simulated-network';
+
+export type SimulatedPorts = ReturnType<typeof createSimulatedPorts>;
+
+interface SimulatedPortOptions {
+  languageCodes: string[];
+  audioOutput: Parameters<typeof createSimulatedAudioRoute>[0];
+  secretStorage: KeyValueStorage;
+}
+
+/** The stand-ins that use no Node API. The caller adds `backgroundTimer` and `filePicker`. */
+export function createSimulatedPorts({
+  languageCodes,
+  audioOutput,
+  secretStorage,
+}: SimulatedPortOptions) {
+  return {
+    ...createSimulatedHandsFreePorts(),
+    artistSources: [
+      createSimulatedArtistSource('discogs', secretStorage),
+      createSimulatedArtistSource('spotify', secretStorage),
+    ],
+    audioRouteMonitor: createSimulatedAudioRoute(audioOutput),
+    device: createSimulatedDevice(languageCodes),
+    mediaSession: createSimulatedMediaSession(audioOutput),
+    networkMonitor: createSimulatedNetwork(),
+  };
+}
