@@ -64,6 +64,25 @@ CREATE TABLE `trackArtists` (
 );
 --> statement-breakpoint
 CREATE INDEX `trackArtistsByArtistId` ON `trackArtists` (`artistId`);--> statement-breakpoint
+CREATE TABLE `eqBands` (
+	`presetId` text NOT NULL,
+	`position` integer NOT NULL,
+	`type` text NOT NULL,
+	`freqHz` real NOT NULL,
+	`gainDb` real NOT NULL,
+	`q` real NOT NULL,
+	PRIMARY KEY(`presetId`, `position`),
+	FOREIGN KEY (`presetId`) REFERENCES `eqPresets`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `eqPresets` (
+	`id` text PRIMARY KEY NOT NULL,
+	`name` text NOT NULL,
+	`mode` text NOT NULL,
+	`preampDb` real NOT NULL,
+	`position` integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `playlistEntries` (
 	`id` text PRIMARY KEY NOT NULL,
 	`playlistId` text NOT NULL,
@@ -85,6 +104,16 @@ CREATE TABLE `playlists` (
 	`searchText` text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `queueItems` (
+	`position` integer PRIMARY KEY NOT NULL,
+	`id` integer NOT NULL,
+	`trackId` text NOT NULL,
+	`source` text NOT NULL,
+	`unshuffledIndex` integer NOT NULL,
+	FOREIGN KEY (`trackId`) REFERENCES `tracks`(`id`) ON UPDATE cascade ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `queueItemsByTrackId` ON `queueItems` (`trackId`);--> statement-breakpoint
 CREATE TABLE `indexedSearchItems` (
 	`kind` text NOT NULL,
 	`id` text NOT NULL,
