@@ -1,6 +1,7 @@
 import type { KeyValueStorage } from '@/ports/key-value-storage';
 import { createSimulatedArtistSource } from './simulated-artist-source';
 import { createSimulatedAudioRoute } from './simulated-audio-route';
+import { createSimulatedClipboard } from './simulated-clipboard';
 import { createSimulatedDevice } from './simulated-device';
 import { createSimulatedHandsFreePorts } from './simulated-hands-free';
 import { createSimulatedMediaSession } from './simulated-media-session';
@@ -27,6 +28,7 @@ export function createSimulatedPorts({
       createSimulatedArtistSource('spotify', secretStorage),
     ],
     audioRouteMonitor: createSimulatedAudioRoute(audioOutput),
+    clipboard: createSimulatedClipboard(),
     device: createSimulatedDevice(languageCodes),
     mediaSession: createSimulatedMediaSession(audioOutput),
     networkMonitor: createSimulatedNetwork(),

@@ -3,6 +3,7 @@ import type { AudioEngine } from './audio-engine';
 import type { AudioRouteMonitor } from './audio-route';
 import type { BackgroundTimer } from './background-timer';
 import type { CarScreen } from './car-screen';
+import type { Clipboard } from './clipboard';
 import type { Device } from './device';
 import type { FilePicker } from './file-picker';
 import type { FileStorage } from './file-storage';
@@ -24,6 +25,7 @@ export interface Ports {
   audioRouteMonitor: AudioRouteMonitor;
   backgroundTimer: BackgroundTimer;
   carScreen: CarScreen;
+  clipboard: Clipboard;
   device: Device;
   filePicker: FilePicker;
   fileStorage: FileStorage;

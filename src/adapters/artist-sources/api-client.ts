@@ -2,7 +2,7 @@ import { create, isAxiosError, isCancel, type AxiosRequestConfig } from 'axios';
 import type { ZodType } from 'zod';
 import { ArtistSourceError } from '@/ports/artist-source';
 
-export const REQUEST_TIMEOUT_MS = 8_000;
+const REQUEST_TIMEOUT_MS = 8_000;
 
 /** Identifies the app, which Discogs requires, and nothing about the device or its user. */
 export const USER_AGENT = 'Clarino/1.0';

@@ -1,5 +1,5 @@
 import type { Database } from '@/database/database';
-import type { Album, Artist } from '@/database/library.types';
+import type { Album } from '@/database/library.types';
 import {
   selectCoverLookupAlbumIds,
   upsertCoverLookup,
@@ -12,6 +12,7 @@ import type { LibraryService } from '../library/library.types';
 import { UNKNOWN_ALBUM } from '../library/placeholder-names';
 import { CACHE_LIFETIME_MS } from './artist-cache';
 import type { ArtistImages } from './artist-images';
+import type { ArtistIdentity } from './artist-lookup';
 
 interface Dependencies {
   backgroundTimer: BackgroundTimer;
