@@ -1,0 +1,77 @@
+import type { Track } from '@/database/library.types';
+import type { PlaybackState } from '../playback.types';
+import { getCurrentItem } from '../queue/queue';
+import type { EventOfType, Transition } from './events';
+import { getSkipIndex, startItemOrFinish, unloadTrack } from './loading';
+import { beginNewPass } from './transport';
+
+/** Returns `null` if `currentTrack` still describes the previous item. */
+function getTrackOfCurrentItem({ currentTrack, queue }: PlaybackState): Track | null {
+  return currentTrack?.id === getCurrentItem(queue)?.trackId ? currentTrack : null;
+}
+
+function hasTriedEveryItem({ failureCount, queue }: PlaybackState): boolean {
+  return failureCount >= queue.items.length;
+}
+
+function abandonLoad({ state, effects }: Transition): void {
+  unloadTrack(state);
+  effects.push({ type: 'stop' });
+}
+
+export function handleTrackDeferred(transition: Transition, loadId: number): void {
+  if (loadId === transition.state.loadId) abandonLoad(transition);
+}
+
+/** A failed preload is ignored here: the item is loaded again, and reported, when its turn comes. */
+export function handleFailed(transition: Transition, event: EventOfType<'failed'>): void {
+  const { state, effects } = transition;
+  const item = getCurrentItem(state.queue);
+  if (event.loadId !== state.loadId || item === undefined) return;
+  abandonLoad(transition);
+  // While paused there is nothing to report yet. Play tries again.
+  if (!state.shouldPlay) return;
+
+  const errorCode = event.error.code;
+  state.errorCode = errorCode;
+  state.failureCount++;
+  const track = getTrackOfCurrentItem(state);
+  effects.push({ type: 'reportFailure', itemId: item.id, track, errorCode });
+
+  // A broken output would fail every track, and skipping would lose the listener's position.
+  state.shouldPlay =
+    errorCode !== 'outputFailed' &&
+    state.repeat !== 'one' &&
+    !hasTriedEveryItem(state) &&
+    getSkipIndex(state, 1) !== null;
+  if (state.shouldPlay) effects.push({ type: 'startSkipTimer', loadId: state.loadId });
+}
+
+export function handleSkipTimerElapsed(transition: Transition, loadId: number): void {
+  const { state } = transition;
+  if (loadId !== state.loadId || !state.shouldPlay) return;
+  state.skipStep = 1;
+  startItemOrFinish(transition, getSkipIndex(state, 1));
+}
+
+/** Passes over the item at once, in the direction of the skip that reached it. */
+export function handleTrackUnavailable(
+  transition: Transition,
+  { loadId, reason }: EventOfType<'trackUnavailable'>,
+): void {
+  const { state, effects } = transition;
+  if (loadId !== state.loadId) return;
+
+  const track = reason === 'offline' ? getTrackOfCurrentItem(state) : null;
+  if (track !== null && state.failureCount === 0) effects.push({ type: 'reportOffline', track });
+
+  if (state.skipStep === -1 && getSkipIndex(state, -1) === null) beginNewPass(state);
+  state.failureCount++;
+  if (hasTriedEveryItem(state)) {
+    state.shouldPlay = false;
+    state.currentTrack = track;
+    abandonLoad(transition);
+    return;
+  }
+  startItemOrFinish(transition, getSkipIndex(state, state.skipStep));
+}
