@@ -158,6 +158,8 @@ CREATE TABLE `tracks` (
 	`modifiedAt` integer,
 	`coverSignature` text,
 	`albumKey` text NOT NULL,
+	`albumArtistId` text,
+	`albumOrderKey` text NOT NULL,
 	`isCompilation` integer NOT NULL,
 	`sortKey` text NOT NULL,
 	`searchText` text NOT NULL
@@ -165,6 +167,4 @@ CREATE TABLE `tracks` (
 --> statement-breakpoint
 CREATE INDEX `tracksBySortKey` ON `tracks` (`sortKey`,`id`,`searchText`,`durationMs`,`isFavorite`) WHERE isRemoved = 0 and isMissing = 0;--> statement-breakpoint
 CREATE INDEX `tracksByAlbumId` ON `tracks` (`albumId`);--> statement-breakpoint
-CREATE INDEX `tracksByAlbumKey` ON `tracks` (`albumKey`);--> statement-breakpoint
-CREATE INDEX `tracksByRelativePath` ON `tracks` (`relativePath`);--> statement-breakpoint
-CREATE INDEX `tracksByDuration` ON `tracks` (`durationMs`);
+CREATE INDEX `tracksByAlbumKey` ON `tracks` (`albumKey`);
