@@ -41,7 +41,7 @@ export interface WidgetReply {
   isHandled: boolean;
 }
 
-/** WidgetKit and RemoteViews. The state that a request causes is published before its reply. */
+/** WidgetKit and RemoteViews. */
 export interface HomeWidgets extends RequestChannel<WidgetRequest, WidgetReply> {
   /** Called only when the state differs. The native side stores it and redraws the widgets. */
   publishState(state: WidgetState): void;
