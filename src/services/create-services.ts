@@ -3,6 +3,7 @@ import type { Ports } from '@/ports';
 import { createToasts } from '@/stores/toast.store';
 import { createArtistInfoService } from './artist-info/artist-info.service';
 import { createEqualizerService } from './equalizer/equalizer.service';
+import { createHandsFreeServices } from './hands-free/create-hands-free-services';
 import { createLibraryServices } from './library/create-library-services';
 import { createPlayerServices } from './playback/create-player-services';
 import { localTrackAccess } from './playback/track-access';
@@ -24,6 +25,7 @@ export function createServices(ports: Ports) {
 
   const equalizer = createEqualizerService(base);
   const player = createPlayerServices({ ...base, trackAccess: localTrackAccess });
+  const handsFree = createHandsFreeServices({ ...base, ...player });
   const artistInfo = createArtistInfoService(base);
 
   const startup = createStartupService({
@@ -34,9 +36,12 @@ export function createServices(ports: Ports) {
       player.playback,
       player.sleepTimer,
       player.sound,
+      handsFree.car,
+      handsFree.voice,
+      handsFree.widgets,
     ],
-    backgroundServices: [collection.scan],
+    backgroundServices: [collection.scan, handsFree.systemSearch],
   });
 
-  return { ...core, ...collection, ...player, artistInfo, equalizer, startup };
+  return { ...core, ...collection, ...player, ...handsFree, artistInfo, equalizer, startup };
 }
