@@ -15,6 +15,8 @@ export type Track = Omit<
   | 'modifiedAt'
   | 'coverSignature'
   | 'albumKey'
+  | 'albumArtistId'
+  | 'albumOrderKey'
   | 'isCompilation'
 >;
 
@@ -22,10 +24,9 @@ export type TrackFormat = Track['format'];
 export type StorageKind = Track['storage'];
 export type DownloadState = Track['downloadState'];
 
-export type Album = Omit<
-  typeof albums.$inferSelect,
-  ListColumn | 'albumKey' | 'fallbackArtworkPath'
->;
+export type AlbumRow = Omit<typeof albums.$inferSelect, 'fallbackArtworkPath'>;
+
+export type Album = Omit<AlbumRow, ListColumn | 'albumKey'>;
 
 export type Artist = Omit<typeof artists.$inferSelect, ListColumn>;
 

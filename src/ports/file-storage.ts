@@ -40,6 +40,8 @@ export interface FileStorage {
   readBytes(path: string, offset: number, length: number): Promise<Uint8Array>;
   /** Decodes the whole file as UTF-8. */
   readText(path: string): Promise<string>;
+  /** Replaces any existing file and returns its path. `directory` must not be a URI. */
+  writeBytes(directory: string, name: string, bytes: Uint8Array): Promise<string>;
   /** Copies atomically: `name` appears complete or not at all. Rejects if `name` exists. */
   copyFile(sourcePath: string, directory: string, name: string): Promise<FileEntry>;
   /** Resolves also if the file does not exist. */

@@ -4,7 +4,8 @@ import type { AudioCodec } from '../../ports/media-probe';
 
 export const TRACK_FORMATS = ['flac', 'wav', 'm4a', 'mp3', 'opus', 'ogg', 'dsf', 'dff'] as const;
 
-const isVisible = sql`isRemoved = 0 and isMissing = 0`;
+/** A query must repeat these literal terms for SQLite to use the partial index. */
+export const isVisible = sql`isRemoved = 0 and isMissing = 0`;
 
 /** Times are milliseconds since the Unix epoch. */
 export const tracks = sqliteTable(
@@ -53,10 +54,13 @@ export const tracks = sqliteTable(
     isMissing: integer({ mode: 'boolean' }).notNull().default(false),
     /** Modification time of the file when it was last read; `null` if it never was. */
     modifiedAt: integer(),
-    /** Identifies the directory's cover file when the track has no embedded picture. */
+    /** Identifies the directory's cover file (`''`: none). `null` if the picture is embedded. */
     coverSignature: text(),
     /** Tracks with equal keys are candidates for one album. */
     albumKey: text().notNull(),
+    albumArtistId: text(),
+    /** Orders an album by disc, track number and file name. */
+    albumOrderKey: text().notNull(),
     isCompilation: integer({ mode: 'boolean' }).notNull(),
     sortKey: text().notNull(),
     searchText: text().notNull(),
@@ -68,7 +72,5 @@ export const tracks = sqliteTable(
       .where(isVisible),
     index('tracksByAlbumId').on(table.albumId),
     index('tracksByAlbumKey').on(table.albumKey),
-    index('tracksByRelativePath').on(table.relativePath),
-    index('tracksByDuration').on(table.durationMs),
   ],
 );

@@ -1,0 +1,126 @@
+import { and, eq, getTableColumns, gte, max, sql, type SQL } from 'drizzle-orm';
+import type { Orm } from '../database';
+import type { ListOptions, Playlist, PlaylistEntry, PlaylistItem } from '../library.types';
+import { playlistEntries, playlists } from '../schema/playlists';
+import { isVisible, tracks } from '../schema/tracks';
+import { matchesSearch, NO_LIMIT, upsertRows } from './sql-fragments';
+import { displayedArtworkPath, trackColumns } from './tracks.queries';
+
+type PlaylistRow = typeof playlists.$inferSelect;
+
+const MOSAIC_TILE_COUNT = 4;
+
+const { sortKey, searchText, ...publicColumns } = getTableColumns(playlists);
+
+const visibleEntries = sql`playlistEntries join tracks on tracks.id = trackId
+  where playlistId = playlists.id and ${isVisible}`;
+
+const playlistColumns = {
+  ...publicColumns,
+  trackCount: sql<number>`(select count(*) from ${visibleEntries})`,
+  durationMs: sql<number>`(select coalesce(sum(durationMs), 0) from ${visibleEntries})`,
+  artworkPaths: sql`(select json_group_array(path) from (
+    select distinct ${displayedArtworkPath} as path from ${visibleEntries} and path is not null
+    order by position limit ${MOSAIC_TILE_COUNT}))`.mapWith(
+    (pathsJson: string) => JSON.parse(pathsJson) as string[],
+  ),
+};
+
+function selectPlaylists(orm: Orm, condition: SQL | undefined) {
+  return orm
+    .select(playlistColumns)
+    .from(playlists)
+    .where(condition)
+    .orderBy(sortKey, playlists.id);
+}
+
+export async function listPlaylists(
+  orm: Orm,
+  { search, offset = 0, limit = NO_LIMIT }: ListOptions = {},
+): Promise<Playlist[]> {
+  return selectPlaylists(orm, matchesSearch(searchText, search)).limit(limit).offset(offset);
+}
+
+export async function listPinnedPlaylists(orm: Orm): Promise<Playlist[]> {
+  return selectPlaylists(orm, eq(playlists.pinnedToWidget, true));
+}
+
+export async function getPlaylist(orm: Orm, playlistId: string): Promise<Playlist | null> {
+  const [playlist] = await selectPlaylists(orm, eq(playlists.id, playlistId));
+  return playlist ?? null;
+}
+
+export async function listPlaylistRows(orm: Orm): Promise<PlaylistRow[]> {
+  return orm.select().from(playlists);
+}
+
+export async function insertPlaylist(orm: Orm, row: typeof playlists.$inferInsert): Promise<void> {
+  await orm.insert(playlists).values(row);
+}
+
+export async function updatePlaylist(
+  orm: Orm,
+  playlistId: string,
+  changes: Partial<PlaylistRow>,
+): Promise<void> {
+  await orm.update(playlists).set(changes).where(eq(playlists.id, playlistId));
+}
+
+export async function deletePlaylist(orm: Orm, playlistId: string): Promise<void> {
+  await orm.delete(playlists).where(eq(playlists.id, playlistId));
+}
+
+export async function listItems(orm: Orm, playlistId: string): Promise<PlaylistItem[]> {
+  return orm
+    .select({ entryId: playlistEntries.id, track: trackColumns })
+    .from(playlistEntries)
+    .innerJoin(tracks, eq(tracks.id, playlistEntries.trackId))
+    .where(and(eq(playlistEntries.playlistId, playlistId), isVisible))
+    .orderBy(playlistEntries.position);
+}
+
+/** Returns the position of the visible entry at `index`, or `null` past the end. */
+export async function getPositionAtIndex(
+  orm: Orm,
+  playlistId: string,
+  index: number,
+): Promise<number | null> {
+  const [entry] = await orm
+    .select({ position: playlistEntries.position })
+    .from(playlistEntries)
+    .innerJoin(tracks, eq(tracks.id, playlistEntries.trackId))
+    .where(and(eq(playlistEntries.playlistId, playlistId), isVisible))
+    .orderBy(playlistEntries.position)
+    .limit(1)
+    .offset(index);
+  return entry?.position ?? null;
+}
+
+export async function getEndPosition(orm: Orm, playlistId: string): Promise<number> {
+  const [row] = await orm
+    .select({ lastPosition: max(playlistEntries.position) })
+    .from(playlistEntries)
+    .where(eq(playlistEntries.playlistId, playlistId));
+  return (row?.lastPosition ?? -1) + 1;
+}
+
+export function appendEntries(orm: Orm, entries: PlaylistEntry[]): Promise<void> {
+  return upsertRows(orm, playlistEntries, entries);
+}
+
+/** Inserts `entry` before any entry that has its position. */
+export async function insertEntry(orm: Orm, entry: PlaylistEntry): Promise<void> {
+  const { playlistId, position } = playlistEntries;
+  await orm
+    .update(playlistEntries)
+    .set({ position: sql`${position} + 1` })
+    .where(and(eq(playlistId, entry.playlistId), gte(position, entry.position)));
+  await orm.insert(playlistEntries).values(entry);
+}
+
+export async function deleteEntry(orm: Orm, entryId: string): Promise<PlaylistEntry | null> {
+  const hasEntryId = eq(playlistEntries.id, entryId);
+  const [entry] = await orm.select().from(playlistEntries).where(hasEntryId);
+  await orm.delete(playlistEntries).where(hasEntryId);
+  return entry ?? null;
+}

@@ -1,0 +1,57 @@
+import { hashText } from '@/lib/hash-text';
+import { getBaseName, getParentPath, joinPath } from '@/lib/relative-paths';
+import { foldText } from '@/lib/text-keys';
+import { UNKNOWN_ALBUM } from './placeholder-names';
+
+interface FileIdentity {
+  relativePath: string;
+  sizeBytes: number;
+}
+
+/** Matches "CD1", "Disc 2 - Bonus", "Disque 3" and "Album (Disc 1)". */
+const DISC_DIRECTORY_NAME =
+  /^(?:(.*?)[\s._([-]+)?(?:cd|dis[ck]|disque)[\s._-]*(\d{1,3})(?:$|[)\]]|\s*[-–:([]|\s+of\s)/i;
+
+export interface AlbumLocation {
+  /** Equal for all disc directories of an album. */
+  albumDirectory: string;
+  /** The number in the name of a disc directory, otherwise `null`. */
+  discNo: number | null;
+}
+
+export function locateAlbum(directory: string): AlbumLocation {
+  const match = DISC_DIRECTORY_NAME.exec(getBaseName(directory));
+  if (match === null) return { albumDirectory: directory, discNo: null };
+  const [, albumName, discNo] = match;
+  const parentPath = getParentPath(directory);
+  const albumDirectory = albumName ? joinPath(parentPath, albumName) : parentPath;
+  return { albumDirectory, discNo: Number(discNo) };
+}
+
+/** Equal for a file and its copy in the other storage root. */
+export function createFileKey({ relativePath, sizeBytes }: FileIdentity): string {
+  return `${sizeBytes}:${relativePath.normalize('NFC')}`;
+}
+
+export function createTrackId(file: FileIdentity): string {
+  return hashText(createFileKey(file));
+}
+
+export function createArtistId(name: string): string {
+  return hashText(foldText(name));
+}
+
+/** Tracks without an album title are grouped by artist, since they are not a compilation. */
+export function createAlbumKey(relativePath: string, album: string, artistId: string): string {
+  const { albumDirectory } = locateAlbum(getParentPath(relativePath));
+  const title = album === UNKNOWN_ALBUM ? artistId : foldText(album);
+  return hashText(`${albumDirectory.normalize('NFC')}\n${title}`);
+}
+
+export function createAlbumId(
+  albumKey: string,
+  albumArtistId: string | null,
+  edition = '',
+): string {
+  return hashText(`${albumKey}\n${albumArtistId ?? ''}\n${edition}`);
+}

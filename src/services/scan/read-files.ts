@@ -1,0 +1,85 @@
+import { mapConcurrently } from '@/lib/batches';
+import type { Device } from '@/ports/device';
+import type { FileStorage } from '@/ports/file-storage';
+import type { MediaProbe } from '@/ports/media-probe';
+import { createTimeSlicer } from '@/lib/time-slicing';
+import type { ExtractArtwork } from '../library/artwork-store';
+import { interpretTags } from '../tags/interpret-tags';
+import { readTrackMetadata } from '../tags/read-track-metadata';
+import { createTrackRows, type FileContent, type TrackRows } from './create-track-rows';
+import { getCoverSignature, type AudioFile } from './list-roots';
+
+/** Keeps the engine's worker threads busy while JavaScript parses tags. */
+const READ_CONCURRENCY = 6;
+
+const UNREAD_CONTENT: FileContent = {
+  tags: interpretTags([]),
+  properties: null,
+  artworkPath: null,
+  coverSignature: '',
+  isComplete: false,
+};
+
+export interface ReadResult extends TrackRows {
+  /** `false` if the rows hold only what the file's path tells. */
+  isRead: boolean;
+}
+
+type Artwork = Pick<FileContent, 'artworkPath' | 'coverSignature'>;
+
+interface Dependencies {
+  device: Device;
+  fileStorage: FileStorage;
+  mediaProbe: MediaProbe;
+}
+
+/** Returns a function that stores a file's directory cover. It reads each cover once. */
+export function createCoverReader(extractArtwork: ExtractArtwork) {
+  const artworkPaths = new Map<string, Promise<string | null>>();
+  return async (file: AudioFile): Promise<Artwork> => {
+    const { coverFile } = file;
+    const noArtwork = { artworkPath: null, coverSignature: '' };
+    if (coverFile === null || coverFile.isCloudOnly) return noArtwork;
+    const artworkPath = artworkPaths.get(coverFile.path) ?? extractArtwork(coverFile.path);
+    artworkPaths.set(coverFile.path, artworkPath);
+    // After a failure, the differing signature makes the next scan try again.
+    return artworkPath.then(
+      (path) => ({ artworkPath: path, coverSignature: getCoverSignature(file) }),
+      () => noArtwork,
+    );
+  };
+}
+
+/** Reads tags, audio properties and artwork. It omits a file that has disappeared since the listing. */
+export async function readFiles(
+  dependencies: Dependencies,
+  files: AudioFile[],
+  extractArtwork: ExtractArtwork,
+): Promise<ReadResult[]> {
+  const readCover = createCoverReader(extractArtwork);
+  const yieldIfDue = createTimeSlicer();
+
+  async function readArtwork(file: AudioFile): Promise<Artwork> {
+    const artworkPath = await extractArtwork(file.path);
+    return artworkPath === null ? readCover(file) : { artworkPath, coverSignature: null };
+  }
+
+  async function readContent(file: AudioFile): Promise<FileContent | null> {
+    const [{ tags, properties, errorCode }, artwork] = await Promise.all([
+      readTrackMetadata(dependencies, file),
+      readArtwork(file).catch(() => null),
+    ]);
+    if (errorCode === 'fileNotFound') return null;
+    if (errorCode === 'readFailed') return UNREAD_CONTENT;
+    return { ...UNREAD_CONTENT, tags, properties, ...artwork, isComplete: artwork !== null };
+  }
+
+  const results = await mapConcurrently(files, READ_CONCURRENCY, async (file) => {
+    if (file.isCloudOnly) await yieldIfDue();
+    const content = file.isCloudOnly ? UNREAD_CONTENT : await readContent(file);
+    if (content === null) return [];
+    const rows = createTrackRows(file, content, dependencies.device.getCurrentTimeMs());
+    return [{ ...rows, isRead: content !== UNREAD_CONTENT }];
+  });
+  return results.flat();
+}
