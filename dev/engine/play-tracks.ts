@@ -1,0 +1,58 @@
+import type { SignalFormat, TrackRequest } from '@/ports/audio-engine';
+import type { AudioError } from '@/ports/media-probe';
+
+import type { HostEngine } from './host-engine';
+
+export class TrackError extends Error {
+  constructor(
+    readonly path: string,
+    readonly audioError: AudioError,
+  ) {
+    super(`${path}: ${audioError.code}: ${audioError.message}`);
+  }
+}
+
+interface PlayTracksParameters<Samples> {
+  tracks: Omit<TrackRequest, 'loadId'>[];
+  startMs?: number;
+  /** Reused for every chunk. Its type selects the sample format. */
+  buffer: Samples;
+  onSamples(samples: Samples): void;
+}
+
+/**
+ * Plays `tracks` as one gapless queue, as fast as possible, and returns the format of each.
+ * Throws a `TrackError` if one fails.
+ */
+export async function playTracks<Samples extends Float64Array | Int32Array>(
+  { audioEngine, output }: HostEngine,
+  { tracks, startMs = 0, buffer, onSamples }: PlayTracksParameters<Samples>,
+): Promise<{ formats: SignalFormat[]; frameCount: number }> {
+  const requests = tracks.map((track, loadId) => ({ ...track, loadId }));
+  const formats: SignalFormat[] = [];
+  const errors: TrackError[] = [];
+  const unsubscribe = audioEngine.subscribe((event) => {
+    if (event.type === 'failed')
+      errors.push(new TrackError(tracks[event.loadId]?.path ?? '', event.error));
+    if (event.type === 'loaded' || event.type === 'advanced') {
+      formats.push(event.format);
+      audioEngine.setNextTrack(requests[event.loadId + 1] ?? null);
+    }
+  });
+
+  try {
+    if (requests[0]) audioEngine.loadTrack(requests[0], startMs);
+    audioEngine.play();
+    await output.waitUntilIdle();
+    let frameCount = 0;
+    while (true) {
+      const chunk = await output.pullFramesInto(buffer);
+      if (errors[0]) throw errors[0];
+      if (chunk.frameCount === 0) return { formats, frameCount };
+      onSamples(buffer.subarray(0, chunk.frameCount * chunk.format.channelCount) as Samples);
+      frameCount += chunk.frameCount;
+    }
+  } finally {
+    unsubscribe();
+  }
+}
