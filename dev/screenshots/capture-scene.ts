@@ -1,0 +1,78 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import type { Browser, Page } from 'playwright-core';
+import { createTranslator, type Language } from '@/i18n';
+import { createAppDriver, getAppFrame, launchApp } from '../preview/automation/app-driver';
+import { collectPageProblems } from '../preview/automation/page-problems';
+import type { MetroProxy } from '../preview/server/metro-proxy';
+import { startPreviewServer } from '../preview/server/preview-server';
+import type { Scene } from './scene';
+
+export interface Capture {
+  /** `<feature>/<scene>.<language>.<width>` */
+  label: string;
+  scene: Scene;
+  language: Language;
+  viewport: { width: number; height: number };
+  outputPath: string;
+}
+
+export interface CaptureResult {
+  isComplete: boolean;
+  problems: string[];
+}
+
+const ACTION_TIMEOUT_MS = 20_000;
+const STABLE_FRAME_ATTEMPT_COUNT = 6;
+const STABLE_FRAME_INTERVAL_MS = 250;
+
+/** Repeats until two frames are equal. An endless animation, such as level bars, uses every attempt. */
+async function saveStableFrame(page: Page, outputPath: string): Promise<void> {
+  await getAppFrame(page).waitForFunction(
+    () =>
+      document.fonts.status === 'loaded' && [...document.images].every((image) => image.complete),
+  );
+  await page.mouse.move(0, 0);
+  let previousFrame: Buffer | null = null;
+  for (let attemptIndex = 0; attemptIndex < STABLE_FRAME_ATTEMPT_COUNT; attemptIndex++) {
+    await page.waitForTimeout(STABLE_FRAME_INTERVAL_MS);
+    const frame = await page.screenshot({ path: outputPath });
+    if (previousFrame?.equals(frame)) return;
+    previousFrame = frame;
+  }
+}
+
+/** Captures one variant of a scene, with its own server, data directory and browser context. */
+export async function captureScene(
+  browser: Browser,
+  metroProxy: MetroProxy,
+  { scene, language, viewport, outputPath }: Capture,
+): Promise<CaptureResult> {
+  const dataDirectory = await mkdtemp(path.join(tmpdir(), 'clarino-screenshot-'));
+  const showsPanel = scene.showsPanel ?? false;
+  const server = await startPreviewServer({ port: 0, dataDirectory, metroProxy, showsPanel });
+  const page = await browser.newPage({ viewport, locale: language, deviceScaleFactor: 2 });
+  page.setDefaultTimeout(ACTION_TIMEOUT_MS);
+  const problems = collectPageProblems(page, server.url);
+  try {
+    await server.resetData(scene.dataPreset ?? 'sampleLibrary');
+    await launchApp(page, server.url, scene);
+    const driver = createAppDriver(page);
+    const { musicDirectory } = await driver.runInApp(({ ports }) =>
+      ports.fileStorage.getAppDirectories(),
+    );
+    const translator = createTranslator(language);
+    await scene.setUp?.({ ...driver, ...translator, page, dataDirectory, musicDirectory });
+    await saveStableFrame(page, outputPath);
+    return { isComplete: true, problems };
+  } catch (error) {
+    // The picture shows how far the scene got.
+    await page.screenshot({ path: outputPath });
+    return { isComplete: false, problems: [...problems, String(error)] };
+  } finally {
+    await page.close();
+    await server.closeServer();
+    await rm(dataDirectory, { recursive: true, force: true });
+  }
+}
