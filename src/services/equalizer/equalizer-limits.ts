@@ -61,3 +61,10 @@ export function getEditableRanges(configurations: EqualizerConfiguration[]): Par
     q: widenBandRange('q'),
   };
 }
+
+/** Rounds a value from a gesture to a step that is easy to hit, within `range`. */
+export function snapParameter(parameter: EqualizerParameter, value: number, range: Range): number {
+  if (parameter === 'freqHz') return clampToRange(Math.round(Number(value.toPrecision(3))), range);
+  if (parameter === 'q') return clampToRange(Number(value.toPrecision(2)), range);
+  return clampToRange(Math.round(value * 2) / 2 + 0, range);
+}
