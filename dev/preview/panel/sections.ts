@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import { AudioOutputSection } from './AudioOutputSection';
 import type { PanelSectionProps } from './controls';
 import { DataSection } from './DataSection';
 import { CarSection } from './hands-free/CarSection';
@@ -9,6 +10,7 @@ import { PhoneSection } from './PhoneSection';
 
 /** In display order. */
 export const PANEL_SECTIONS: ComponentType<PanelSectionProps>[] = [
+  AudioOutputSection,
   DataSection,
   PhoneSection,
   CarSection,

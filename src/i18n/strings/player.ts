@@ -55,6 +55,7 @@ export const player = defineStrings({
     },
     queue: {
       title: 'Queue',
+      button: 'Queue',
       clear: 'Clear',
       addedByYou: 'Added by you',
       nextFrom: 'Next from %{name}',
@@ -74,7 +75,6 @@ export const player = defineStrings({
       remaining: 'The music pauses in %{duration}.',
       pausesAtEnd: 'The music pauses when this song ends.',
       minutes: { one: '%{count} minute', other: '%{count} minutes' },
-      hours: { one: '%{count} hour', other: '%{count} hours' },
       shortMinutes: '%{count} min',
       endOfTrack: 'End of this song',
       shortEndOfTrack: 'Song end',
@@ -136,6 +136,7 @@ export const player = defineStrings({
     },
     queue: {
       title: 'File d’attente',
+      button: 'File',
       clear: 'Vider',
       addedByYou: 'Vos ajouts',
       nextFrom: 'À suivre : %{name}',
@@ -159,7 +160,6 @@ export const player = defineStrings({
       remaining: 'La musique se met en pause dans %{duration}.',
       pausesAtEnd: 'La musique se met en pause à la fin du morceau.',
       minutes: { one: '%{count} minute', other: '%{count} minutes' },
-      hours: { one: '%{count} heure', other: '%{count} heures' },
       shortMinutes: '%{count} min',
       endOfTrack: 'À la fin du morceau',
       shortEndOfTrack: 'À la fin',

@@ -1,0 +1,11 @@
+import { DsdOutputRows } from './DsdOutputRows';
+import { ReplayGainRows } from './ReplayGainRows';
+
+export function SoundSettingsRows() {
+  return (
+    <>
+      <ReplayGainRows />
+      <DsdOutputRows />
+    </>
+  );
+}

@@ -1,0 +1,34 @@
+import { NothingPlaying } from '@/components/player/NothingPlaying';
+import { QueueList } from '@/components/player/QueueList';
+import { Button, Screen, ScreenHeader } from '@/components/ui';
+import { usePlayback } from '@/hooks/usePlayback';
+import { useServices } from '@/hooks/useServices';
+import { useTranslation } from '@/hooks/useTranslation';
+import { closeScreen } from '@/navigation/routes';
+
+export function QueueScreen() {
+  const { playback } = useServices();
+  const { translate } = useTranslation();
+  const currentTrack = usePlayback((state) => state.currentTrack);
+  const canClear = usePlayback(({ queue }) => queue.currentIndex < queue.items.length - 1);
+
+  return (
+    <Screen>
+      <ScreenHeader
+        title={translate('player.queue.title')}
+        onClose={closeScreen}
+        accessory={
+          canClear && (
+            <Button
+              variant="secondary"
+              size="small"
+              label={translate('player.queue.clear')}
+              onPress={playback.clearQueue}
+            />
+          )
+        }
+      />
+      {currentTrack ? <QueueList currentTrack={currentTrack} /> : <NothingPlaying />}
+    </Screen>
+  );
+}
