@@ -22,8 +22,9 @@ export interface AudioRouteEvent {
 export interface AudioRouteMonitor extends EventSource<AudioRouteEvent> {
   getRoute(): Promise<AudioRoute>;
   /**
-   * Returns whether the current route can carry DoP at `carrierSampleRate` unaltered: a USB route at
-   * that rate on iOS, a bit-perfect mixer on Android. The output checks again when it opens.
+   * Returns whether the current route can carry DoP at `carrierSampleRate` unaltered: a bit-perfect
+   * mixer on Android, a USB route on iOS, which cannot list a DAC's rates. It never disturbs
+   * playback. The output verifies the rate when it opens, and plays PCM if the route refuses it.
    */
   canCarryDop(carrierSampleRate: number): Promise<boolean>;
 }

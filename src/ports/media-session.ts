@@ -15,6 +15,11 @@ export interface MediaSessionItem {
 
 export interface MediaSessionState {
   status: 'idle' | 'loading' | 'playing' | 'paused' | 'error';
+  /**
+   * True while playing, and while a load or an error skip will be followed by playback. The native
+   * side keeps the process awake while it is true.
+   */
+  playWhenReady: boolean;
   /** A bounded window of the queue around the current item; empty when idle. */
   items: MediaSessionItem[];
   currentIndex: number;
