@@ -22,7 +22,7 @@ export interface ArtistInfoState {
 
 /** Looks `artist` up while the calling page is open. */
 export function useArtistInfo(artist: Artist | null): ArtistInfoState {
-  const { artistInfo, toasts } = useServices();
+  const { artistInfo, network, toasts } = useServices();
   const { translate } = useTranslation();
   const [failure, setFailure] = useState<LookupFailure | null>(null);
   const [isSelectingMatch, setIsSelectingMatch] = useState(false);
@@ -56,12 +56,14 @@ export function useArtistInfo(artist: Artist | null): ArtistInfoState {
 
   useEffect(() => {
     void runLookup();
-    const unsubscribe = artistInfo.subscribeToReconnection(retryLookup);
+    const unsubscribe = network.store.subscribe((state, previousState) => {
+      if (state.isOnline && !previousState.isOnline) retryLookup();
+    });
     return () => {
       unsubscribe();
       lookupController.current?.abort();
     };
-  }, [artistInfo, runLookup, retryLookup]);
+  }, [network, runLookup, retryLookup]);
 
   async function selectNextMatch(): Promise<void> {
     if (id === undefined) return;

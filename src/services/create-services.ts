@@ -5,6 +5,7 @@ import { createArtistInfoService } from './artist-info/artist-info.service';
 import { createEqualizerService } from './equalizer/equalizer.service';
 import { createHandsFreeServices } from './hands-free/create-hands-free-services';
 import { createLibraryServices } from './library/create-library-services';
+import { createNetworkService } from './network/network.service';
 import { createPlayerServices } from './playback/create-player-services';
 import { localTrackAccess } from './playback/track-access';
 import { createSettingsService } from './settings/settings.service';
@@ -17,6 +18,7 @@ export function createServices(ports: Ports) {
   const toasts = createToasts();
   const core = {
     database: createDatabase(ports.sqlConnection),
+    network: createNetworkService(ports),
     settings: createSettingsService({ ...ports, toasts }),
     toasts,
   };
@@ -31,6 +33,7 @@ export function createServices(ports: Ports) {
   const startup = createStartupService({
     ...core,
     essentialServices: [
+      core.network,
       collection.library,
       equalizer,
       player.playback,

@@ -8,9 +8,8 @@ import { createTaskQueue, type EnqueueTask } from '@/lib/task-queue';
 import type { ArtistSource, ArtistSourceName } from '@/ports/artist-source';
 import type { BackgroundTimer } from '@/ports/background-timer';
 import type { KeyValueStorage } from '@/ports/key-value-storage';
-import type { NetworkMonitor } from '@/ports/network-monitor';
-import type { Unsubscribe } from '@/ports/subscription';
 import type { LibraryService } from '../library/library.types';
+import type { NetworkService } from '../network/network.service';
 import { CACHE_LIFETIME_MS, createArtistCache } from './artist-cache';
 import { loadCredentials, storeCredentials, type ArtistCredentials } from './artist-credentials';
 import { createArtistImages, type ArtistImageDependencies } from './artist-images';
@@ -35,7 +34,6 @@ export interface ArtistInfoService {
   selectNextMatch(artist: ArtistIdentity): Promise<LookupFailure | null>;
   /** Fetches missing album covers from the entry's source until `signal` aborts. */
   downloadMissingCovers(artist: ArtistIdentity, signal: AbortSignal): Promise<void>;
-  subscribeToReconnection(listener: () => void): Unsubscribe;
   getCacheSizeBytes(): Promise<number>;
   clearCache(): Promise<void>;
   getCredentials(): Promise<ArtistCredentials>;
@@ -49,12 +47,12 @@ interface Dependencies extends ArtistImageDependencies {
   backgroundTimer: BackgroundTimer;
   database: Database;
   library: LibraryService;
-  networkMonitor: NetworkMonitor;
+  network: NetworkService;
   secretStorage: KeyValueStorage;
 }
 
 export function createArtistInfoService(dependencies: Dependencies): ArtistInfoService {
-  const { artistSources, database, device, networkMonitor, secretStorage } = dependencies;
+  const { artistSources, database, device, network, secretStorage } = dependencies;
   const images = createArtistImages(dependencies);
   const cache = createArtistCache({ ...dependencies, images });
   const downloadCovers = createCoverDownloader({ ...dependencies, images });
@@ -70,7 +68,7 @@ export function createArtistInfoService(dependencies: Dependencies): ArtistInfoS
     return enqueueTask(task);
   }
 
-  const isOnline = async () => (await networkMonitor.getNetworkState()).isOnline;
+  const isOnline = () => network.store.getState().isOnline;
 
   async function listAvailableSources(): Promise<ArtistSource[]> {
     const availability = await Promise.all(artistSources.map((source) => source.isAvailable()));
@@ -83,7 +81,7 @@ export function createArtistInfoService(dependencies: Dependencies): ArtistInfoS
 
   async function refreshArtistInfo({ name }: ArtistIdentity): Promise<LookupFailure | null> {
     if (isPlaceholderName(name)) return 'notFound';
-    if (!(await isOnline())) return 'offline';
+    if (!isOnline()) return 'offline';
 
     const entry = await cache.getEntry(name);
     const fetchedAt = device.getCurrentTimeMs();
@@ -103,7 +101,7 @@ export function createArtistInfoService(dependencies: Dependencies): ArtistInfoS
   }
 
   async function selectNextMatch({ name }: ArtistIdentity): Promise<LookupFailure | null> {
-    if (!(await isOnline())) return 'offline';
+    if (!isOnline()) return 'offline';
     const entry = await cache.getEntry(name);
     if (!entry) return 'notFound';
 
@@ -116,7 +114,7 @@ export function createArtistInfoService(dependencies: Dependencies): ArtistInfoS
 
   async function downloadMissingCovers(artist: ArtistIdentity, signal: AbortSignal): Promise<void> {
     const source = await findAvailableSource((await cache.getEntry(artist.name))?.source);
-    if (source && (await isOnline())) await downloadCovers(artist, source, signal);
+    if (source && isOnline()) await downloadCovers(artist, source, signal);
   }
 
   return {
@@ -125,14 +123,6 @@ export function createArtistInfoService(dependencies: Dependencies): ArtistInfoS
     selectNextMatch: (artist) => enqueueForArtist(artist, () => selectNextMatch(artist)),
     downloadMissingCovers: (artist, signal) =>
       enqueueForArtist(artist, () => downloadMissingCovers(artist, signal)),
-    subscribeToReconnection(listener) {
-      let wasOnline = true;
-      void isOnline().then((isOnlineNow) => (wasOnline = isOnlineNow));
-      return networkMonitor.subscribe((state) => {
-        if (state.isOnline && !wasOnline) listener();
-        wasOnline = state.isOnline;
-      });
-    },
     getCacheSizeBytes: () => selectCacheSizeBytes(database.orm),
     clearCache: cache.deleteAllEntries,
     getCredentials: () => loadCredentials(secretStorage),
@@ -143,7 +133,7 @@ export function createArtistInfoService(dependencies: Dependencies): ArtistInfoS
         await database.runTransaction(['artistInfo'], expireEntriesWithoutImage);
       }),
     async testConnection(sourceName) {
-      if (!(await isOnline())) return 'offline';
+      if (!isOnline()) return 'offline';
       const source = await enqueueCredentialTask(() => findAvailableSource(sourceName));
       if (!source) return 'unauthorized';
       return source.testConnection().then(() => null, getSourceFailure);

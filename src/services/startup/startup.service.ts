@@ -58,6 +58,7 @@ export function createStartupService({
       await startInOrder(backgroundServices);
     },
     async disposeServices() {
+      if (store.getState().status !== 'ready') return;
       for (const service of [...essentialServices, ...backgroundServices].reverse()) {
         await service.dispose?.();
       }
