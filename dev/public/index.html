@@ -6,6 +6,10 @@
     <title>%WEB_TITLE%</title>
     <link rel="icon" href="data:," />
     <style>
+      @font-face {
+ font-family: StatusBar;
+ src: url('/preview/heading.ttf');
+ }
       :root {
         --inset-top: 20px;
         --inset-bottom: 0px;
@@ -56,9 +60,7 @@
         align-items: center;
         justify-content: space-between;
         color: #f5f5f7;
-        font:
-          600 clamp(12px, var(--inset-top) / 3, 16px) system-ui,
-          sans-serif;
+        font: clamp(12px, var(--inset-top) / 3, 16px) StatusBar;
       }
       #home-indicator {
         left: 50%;

@@ -15,7 +15,7 @@
     <aside aria-label="Simulator">
       <header>
         <h1>Clarino preview</h1>
-        <p class="note">The phone's audio engine, with a simulated phone around it.</p>
+        <p class="note">The real audio engine in a simulated phone.</p>
       </header>
       <div id="panel-sections"></div>
     </aside>

@@ -3,8 +3,12 @@ import path from 'node:path';
 import type { EventSource } from '@/ports/subscription';
 import { createNodePorts, type NodePorts } from '../../stand-ins/create-node-ports';
 import type { AudioChunk } from '../audio/audio-chunk';
-import { getFileUrl, type PageFunctions, type PortDescription } from '../protocol';
-import type { ServerFunctions } from '../protocol';
+import {
+  getFileUrl,
+  type PageFunctions,
+  type PortDescription,
+  type ServerFunctions,
+} from '../protocol';
 import { getUploadDirectory } from './data-files';
 import { checkCallPaths } from './path-guard';
 
@@ -41,9 +45,13 @@ export function openAppSession({
   const { ports, audioOutput, dispose } = createNodePorts(dataDirectory, {
     dataDirectoryUri: getFileUrl(path.join(dataDirectory, 'data')),
   });
+  // Stereo, like the phones' outputs. Web Audio would drop channels where the engine downmixes.
+  const changeRoute: AudioOutput['changeRoute'] = (device) =>
+    audioOutput.changeRoute({ ...device, channelCount: 2 });
+  changeRoute();
   const remotePorts: RemotePorts = {
     ...ports,
-    audioOutput: { suspend: audioOutput.suspend, changeRoute: audioOutput.changeRoute },
+    audioOutput: { suspend: audioOutput.suspend, changeRoute },
   };
   const portsByName = new Map<string, object>(Object.entries(remotePorts));
   const runningCalls = new Set<Promise<unknown>>();

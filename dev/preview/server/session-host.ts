@@ -2,8 +2,12 @@ import { createBirpc } from 'birpc';
 import { WebSocket } from 'ws';
 import { createTaskQueue } from '@/lib/task-queue';
 import { encodeAudioChunk, type AudioChunk } from '../audio/audio-chunk';
-import { RPC_OPTIONS, type DataPreset } from '../protocol';
-import type { PageFunctions, ServerFunctions } from '../protocol';
+import {
+  RPC_OPTIONS,
+  type DataPreset,
+  type PageFunctions,
+  type ServerFunctions,
+} from '../protocol';
 import { openAppSession, type AppSession } from './app-session';
 import { writeDataPreset } from './data-presets';
 
