@@ -34,6 +34,7 @@ export const equalizer = defineStrings({
     dopMessage:
       'This song goes to your DAC as untouched DSD. The equalizer applies again on the next PCM song.',
     savePreset: 'Save preset',
+    newPreset: 'New preset',
     presetName: 'Preset name',
     presetOptions: 'Preset options',
     updatePreset: 'Update “%{name}”',
@@ -117,6 +118,7 @@ export const equalizer = defineStrings({
     dopMessage:
       'Ce morceau arrive à votre DAC en DSD intact. L’égaliseur s’appliquera au prochain morceau PCM.',
     savePreset: 'Enregistrer',
+    newPreset: 'Nouveau préréglage',
     presetName: 'Nom du préréglage',
     presetOptions: 'Options du préréglage',
     updatePreset: 'Mettre à jour « %{name} »',

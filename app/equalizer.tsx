@@ -1,0 +1,1 @@
+export { EqualizerScreen as default } from '@/screens/EqualizerScreen';

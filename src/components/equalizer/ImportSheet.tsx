@@ -1,0 +1,102 @@
+import { StyleSheet, View } from 'react-native';
+import { BottomSheet, Button, Text, TextField } from '@/components/ui';
+import { useTranslation } from '@/hooks/useTranslation';
+import { MAX_PLAYLIST_NAME_LENGTH } from '@/services/playlists/playlist-name';
+import { colors, radii, spacing, typography } from '@/theme';
+import { useImportForm, type ImportFormError } from './useImportForm';
+
+const EXAMPLE_TEXT = 'GraphicEQ: 20 -1.5; 100 0; 1000 2; …';
+
+function ImportError({ title, detail }: ImportFormError) {
+  return (
+    <View accessible role="alert" aria-live="polite" style={styles.error}>
+      <Text variant="captionStrong" color="error">
+        {title}
+      </Text>
+      {detail !== undefined && (
+        <Text variant="caption" color="textSecondary">
+          {detail}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+export function ImportSheet({ isVisible, onClose }: { isVisible: boolean; onClose: () => void }) {
+  const { translate } = useTranslation();
+  const form = useImportForm(onClose);
+
+  // The error is pinned with the button, so that the keyboard cannot hide it.
+  const footer = (
+    <>
+      {form.error && <ImportError {...form.error} />}
+      <Button
+        label={translate('equalizer.import.submit')}
+        isDisabled={form.text.trim() === ''}
+        isBusy={form.isImporting}
+        onPress={form.importText}
+      />
+    </>
+  );
+
+  return (
+    <BottomSheet
+      isVisible={isVisible}
+      title={translate('equalizer.import.title')}
+      footer={footer}
+      onClose={onClose}
+    >
+      <View style={styles.form}>
+        <Text color="textSecondary">{translate('equalizer.import.subtitle')}</Text>
+        <View style={styles.sources}>
+          <Button
+            variant="secondary"
+            icon="clipboard-outline"
+            label={translate('equalizer.import.paste')}
+            onPress={form.pasteText}
+            style={styles.source}
+          />
+          <Button
+            variant="secondary"
+            icon="document-text-outline"
+            label={translate('equalizer.import.chooseFile')}
+            onPress={form.chooseFile}
+            style={styles.source}
+          />
+        </View>
+        <TextField
+          multiline
+          autoCapitalize="none"
+          autoCorrect={false}
+          spellCheck={false}
+          label={translate('equalizer.import.text')}
+          placeholder={EXAMPLE_TEXT}
+          value={form.text}
+          onChangeText={form.changeText}
+          style={styles.text}
+        />
+        <TextField
+          enterKeyHint="done"
+          label={translate('equalizer.presetName')}
+          placeholder={translate('equalizer.import.defaultName')}
+          maxLength={MAX_PLAYLIST_NAME_LENGTH}
+          value={form.name}
+          onChangeText={form.setName}
+        />
+      </View>
+    </BottomSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  form: { gap: spacing.lg },
+  sources: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+  source: { flexGrow: 1 },
+  text: { ...typography.mono, maxHeight: 128 },
+  error: {
+    gap: 2,
+    padding: spacing.md,
+    borderRadius: radii.tile,
+    backgroundColor: colors.errorFill,
+  },
+});

@@ -1,0 +1,113 @@
+import { useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Slider, Text, Touchable } from '@/components/ui';
+import { useTranslation } from '@/hooks/useTranslation';
+import { convertFromLogFraction, convertToLogFraction } from '@/lib/logarithmic-scale';
+import {
+  snapParameter,
+  type EqualizerParameter,
+  type Range,
+} from '@/services/equalizer/equalizer-limits';
+import { formatParameter } from '@/services/equalizer/format-equalizer';
+import { colors, radii, sizes, spacing } from '@/theme';
+import { ValuePromptSheet } from './ValuePromptSheet';
+
+/** Above this font scale, the slider moves to a line of its own. */
+const MAX_INLINE_FONT_SCALE = 1.15;
+
+interface ParameterRowProps {
+  parameter: EqualizerParameter;
+  value: number;
+  range: Range;
+  /** The title of the sheet for a typed value. */
+  promptTitle: string;
+  onChange: (value: number) => void;
+}
+
+export function ParameterRow({
+  parameter,
+  value,
+  range,
+  promptTitle,
+  onChange,
+}: ParameterRowProps) {
+  const translator = useTranslation();
+  const isStacked = useWindowDimensions().fontScale > MAX_INLINE_FONT_SCALE;
+  const [isTyping, setIsTyping] = useState(false);
+  const name = translator.translate(`equalizer.parameters.${parameter}`);
+  const valueText = formatParameter(parameter, value, translator);
+  const isLogarithmic = parameter === 'freqHz' || parameter === 'q';
+  const sliderValue = isLogarithmic ? convertToLogFraction(value, range) : value;
+
+  function handleSliderChange(nextSliderValue: number): void {
+    // A slider can echo the value that it was given, which must not round a typed or imported one.
+    if (nextSliderValue === sliderValue) return;
+    const nextValue = isLogarithmic
+      ? convertFromLogFraction(nextSliderValue, range)
+      : nextSliderValue;
+    onChange(snapParameter(parameter, nextValue, range));
+  }
+
+  const slider = (
+    <Slider
+      label={name}
+      value={sliderValue}
+      valueText={valueText}
+      minimumValue={isLogarithmic ? 0 : range.min}
+      maximumValue={isLogarithmic ? 1 : range.max}
+      onChange={handleSliderChange}
+      style={!isStacked && styles.expanded}
+    />
+  );
+
+  return (
+    <View>
+      <View style={styles.row}>
+        <Text
+          aria-hidden
+          variant="caption"
+          color="textSecondary"
+          style={isStacked ? styles.expanded : styles.name}
+        >
+          {name}
+        </Text>
+        {!isStacked && slider}
+        <Touchable
+          aria-label={translator.translate('equalizer.typeValue', { name, value: valueText })}
+          onPress={() => setIsTyping(true)}
+          style={styles.valueButton}
+        >
+          <View style={styles.value}>
+            <Text variant="mono">{valueText}</Text>
+          </View>
+        </Touchable>
+      </View>
+      {isStacked && slider}
+      {isTyping && (
+        <ValuePromptSheet
+          title={promptTitle}
+          parameter={parameter}
+          value={value}
+          range={range}
+          onChange={onChange}
+          onClose={() => setIsTyping(false)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  expanded: { flex: 1 },
+  name: { minWidth: 68 },
+  valueButton: { minHeight: sizes.touchTarget, justifyContent: 'center' },
+  value: {
+    minWidth: 74,
+    alignItems: 'flex-end',
+    paddingHorizontal: spacing.sm,
+    paddingVertical: 6,
+    borderRadius: radii.thumbnail,
+    backgroundColor: colors.raisedSurface,
+  },
+});
