@@ -1,0 +1,69 @@
+// Usage: npm run check-corpus-tags -- CORPUS_DIRECTORY
+// Scans the directory and compares each track with the directory's manifest.json.
+import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import type { Track } from '@/database/library.types';
+import { buildEngine } from '../engine/build-engine';
+import { scanDirectory } from './scan-directory';
+
+const DURATION_TOLERANCE_MS = 100;
+const NUMBER_TOLERANCE = 1e-6;
+
+interface ManifestEntry {
+  path: string;
+  sampleRate: number;
+  durationMs: number;
+  hasArtwork: boolean;
+  tags: Partial<Track>;
+  /** Only `tags` and `hasArtwork` are authoritative. */
+  tagsOnly?: boolean;
+}
+
+function listMismatches(entry: ManifestEntry, track: Track | undefined): string[] {
+  if (track === undefined) return ['not indexed'];
+  const { sampleRate, durationMs, hasArtwork, tags, tagsOnly } = entry;
+  const expectedValues = { ...tags, hasArtwork, ...(!tagsOnly && { sampleRate, durationMs }) };
+  const actualValues: Record<string, unknown> = {
+    ...track,
+    hasArtwork: track.artworkPath !== null,
+  };
+  return Object.entries(expectedValues).flatMap(([field, expected]) => {
+    const actual = actualValues[field];
+    const tolerance = field === 'durationMs' ? DURATION_TOLERANCE_MS : NUMBER_TOLERANCE;
+    const isEqual =
+      typeof expected === 'number' && typeof actual === 'number'
+        ? Math.abs(actual - expected) <= tolerance
+        : actual === expected;
+    return isEqual
+      ? []
+      : `${field}=${JSON.stringify(actual)}; expected ${JSON.stringify(expected)}`;
+  });
+}
+
+async function checkCorpusTags(directoryArgument: string | undefined): Promise<void> {
+  if (!directoryArgument) throw new Error('Usage: check-corpus-tags CORPUS_DIRECTORY');
+  const directory = path.resolve(process.env.INIT_CWD ?? '', directoryArgument);
+  const manifestText = readFileSync(path.join(directory, 'manifest.json'), 'utf8');
+  const manifest = JSON.parse(manifestText) as ManifestEntry[];
+  await buildEngine();
+
+  const dataDirectory = mkdtempSync(path.join(tmpdir(), 'clarino-corpus-'));
+  const { tracks } = await scanDirectory(directory, dataDirectory).finally(() =>
+    rmSync(dataDirectory, { recursive: true }),
+  );
+  const tracksByPath = new Map(tracks.map((track) => [track.relativePath, track]));
+  let matchCount = 0;
+  for (const entry of manifest) {
+    const mismatches = listMismatches(entry, tracksByPath.get(entry.path));
+    if (mismatches.length === 0) matchCount++;
+    for (const mismatch of mismatches) console.error(`${entry.path}: ${mismatch}`);
+  }
+  console.log(`${matchCount} of ${manifest.length} files match`);
+  if (matchCount < manifest.length) process.exitCode = 1;
+}
+
+checkCorpusTags(process.argv[2]).catch((error: Error) => {
+  console.error(error.message);
+  process.exitCode = 1;
+});
