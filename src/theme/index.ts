@@ -11,6 +11,7 @@ export const colors = {
   fill: 'rgba(255, 255, 255, 0.08)',
   track: 'rgba(255, 255, 255, 0.16)',
   scrim: 'rgba(0, 0, 0, 0.66)',
+  lightScrim: 'rgba(0, 0, 0, 0.24)',
 
   text: '#F5F5F7',
   textSecondary: '#B4B4C0',
@@ -24,6 +25,7 @@ export const colors = {
   cyan: '#2EE0F5',
   cyanFill: 'rgba(46, 224, 245, 0.13)',
   pink: '#FF3D8B',
+  pinkFill: 'rgba(255, 61, 139, 0.16)',
 
   success: '#3DDC97',
   successFill: 'rgba(61, 220, 151, 0.14)',
@@ -57,6 +59,8 @@ export const sizes = {
   touchTarget: 44,
   row: 64,
   thumbnail: 48,
+  stateIcon: 72,
+  indexStrip: 24,
   playerBar: 60,
   tabBar: 64,
 } as const;
@@ -74,7 +78,9 @@ export const motion = {
   fadeDurationMs: 200,
 } as const;
 
-const withoutLigatures: TextStyle = { fontVariant: ['no-contextual', 'no-common-ligatures'] };
+const withoutLigatures: Pick<TextStyle, 'fontVariant'> = {
+  fontVariant: ['no-contextual', 'no-common-ligatures'],
+};
 
 export const typography = {
   display: { fontFamily: 'Outfit_700Bold', fontSize: 34, lineHeight: 40, letterSpacing: -0.8 },

@@ -1,12 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTranslation } from '@/hooks/useTranslation';
-import { spacing } from '@/theme';
+import { sizes, spacing } from '@/theme';
 import { Button } from './Button';
 import { IconCircle, type IconName } from './Icon';
 import { Text } from './Text';
-
-const ICON_CIRCLE_SIZE = 72;
 
 interface EmptyStateProps {
   icon?: IconName;
@@ -28,7 +26,7 @@ export function EmptyState({
 }: EmptyStateProps) {
   return (
     <View style={styles.state}>
-      {icon && <IconCircle icon={icon} size={ICON_CIRCLE_SIZE} backgroundColor="violetFill" />}
+      {icon && <IconCircle icon={icon} size={sizes.stateIcon} backgroundColor="violetFill" />}
       {illustration}
       <View style={styles.text}>
         <Text role="heading" variant="title" align="center">
@@ -59,7 +57,7 @@ export function ErrorState({ onRetry, title, message }: ErrorStateProps) {
       illustration={
         <IconCircle
           icon="warning-outline"
-          size={ICON_CIRCLE_SIZE}
+          size={sizes.stateIcon}
           color="warning"
           backgroundColor="warningFill"
         />

@@ -55,17 +55,23 @@ export function SkeletonGroup({ style, children }: SkeletonGroupProps) {
   );
 }
 
+export function SkeletonRow({ titleWidth = '56%' }: { titleWidth?: DimensionValue | undefined }) {
+  return (
+    <View style={styles.row}>
+      <Skeleton width={sizes.thumbnail} height={sizes.thumbnail} radius={radii.thumbnail} />
+      <View style={styles.lines}>
+        <Skeleton width={titleWidth} height={14} />
+        <Skeleton width="32%" height={10} />
+      </View>
+    </View>
+  );
+}
+
 export function SkeletonRows({ rowCount = 8 }: { rowCount?: number }) {
   return (
     <SkeletonGroup>
       {Array.from({ length: rowCount }, (_, index) => (
-        <View key={index} style={styles.row}>
-          <Skeleton width={sizes.thumbnail} height={sizes.thumbnail} radius={radii.thumbnail} />
-          <View style={styles.lines}>
-            <Skeleton width={TITLE_WIDTHS[index % TITLE_WIDTHS.length] ?? '50%'} height={14} />
-            <Skeleton width="32%" height={10} />
-          </View>
-        </View>
+        <SkeletonRow key={index} titleWidth={TITLE_WIDTHS[index % TITLE_WIDTHS.length]} />
       ))}
     </SkeletonGroup>
   );

@@ -1,3 +1,87 @@
 import { defineStrings } from '../define-strings';
 
-export const playlists = defineStrings({ en: {}, fr: {} });
+export const playlists = defineStrings({
+  en: {
+    count: { one: '%{count} playlist', other: '%{count} playlists' },
+    new: 'New playlist',
+    create: 'Create',
+    rename: 'Rename playlist',
+    nameLabel: 'Playlist name',
+    nameTooLong: 'Use %{count} characters or fewer.',
+    addSongs: 'Add songs',
+    added: { one: 'Added to “%{name}”', other: '%{count} songs added to “%{name}”' },
+    emptyMessage: 'This playlist is empty.',
+    removeEntry: 'Remove from playlist',
+    entryRemoved: '“%{title}” removed from the playlist',
+    pin: 'Pin to widget',
+    unpin: 'Unpin from widget',
+    pinned: 'Pinned to the home screen widget',
+    unpinned: 'Unpinned from the widget',
+    pinnedLabel: 'Pinned to widget',
+    pinLimit: 'The widget holds %{count} playlists. Unpin one first.',
+    none: {
+      title: 'No playlists yet',
+      message: 'Gather songs for a drive, a dinner or a new pair of headphones.',
+      action: 'Create a playlist',
+    },
+    delete: {
+      action: 'Delete playlist',
+      title: 'Delete “%{name}”?',
+      message: 'The playlist and its order will be lost. Its songs stay in your library.',
+      deleted: '“%{name}” deleted',
+    },
+    picker: {
+      select: 'Select songs to add',
+      add: { one: 'Add %{count} song', other: 'Add %{count} songs' },
+      alreadyAdded: 'Added',
+      discardTitle: 'Discard your selection?',
+      discardMessage: {
+        one: 'The song you selected hasn’t been added.',
+        other: 'The %{count} songs you selected haven’t been added.',
+      },
+      keepSelecting: 'Keep selecting',
+    },
+  },
+  fr: {
+    count: { one: '%{count} playlist', other: '%{count} playlists' },
+    new: 'Nouvelle playlist',
+    create: 'Créer',
+    rename: 'Renommer la playlist',
+    nameLabel: 'Nom de la playlist',
+    nameTooLong: 'Utilisez %{count} caractères au maximum.',
+    addSongs: 'Ajouter des morceaux',
+    added: { one: 'Ajouté à « %{name} »', other: '%{count} morceaux ajoutés à « %{name} »' },
+    emptyMessage: 'Cette playlist est vide.',
+    removeEntry: 'Retirer de la playlist',
+    entryRemoved: '« %{title} » a été retiré de la playlist',
+    pin: 'Épingler au widget',
+    unpin: 'Retirer du widget',
+    pinned: 'Épinglée au widget de l’écran d’accueil',
+    unpinned: 'Retirée du widget',
+    pinnedLabel: 'Épinglée au widget',
+    pinLimit: 'Le widget contient déjà %{count} playlists. Retirez-en une d’abord.',
+    none: {
+      title: 'Aucune playlist',
+      message: 'Réunissez des morceaux pour la route, un dîner ou un nouveau casque.',
+      action: 'Créer une playlist',
+    },
+    delete: {
+      action: 'Supprimer la playlist',
+      title: 'Supprimer « %{name} » ?',
+      message:
+        'La playlist et son ordre seront perdus. Ses morceaux restent dans votre bibliothèque.',
+      deleted: '« %{name} » a été supprimée',
+    },
+    picker: {
+      select: 'Sélectionnez des morceaux',
+      add: { one: 'Ajouter %{count} morceau', other: 'Ajouter %{count} morceaux' },
+      alreadyAdded: 'Ajouté',
+      discardTitle: 'Abandonner la sélection ?',
+      discardMessage: {
+        one: 'Le morceau sélectionné n’a pas été ajouté.',
+        other: 'Les %{count} morceaux sélectionnés n’ont pas été ajoutés.',
+      },
+      keepSelecting: 'Continuer la sélection',
+    },
+  },
+});

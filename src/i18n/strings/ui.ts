@@ -34,7 +34,6 @@ export const ui = defineStrings({
       message:
         'Your library was saved by a newer version of Clarino. It hasn’t been changed, and it will open once you update the app.',
     },
-    linkNotFound: 'That link doesn’t lead anywhere in your library.',
   },
   fr: {
     clearSearch: 'Effacer la recherche',
@@ -44,10 +43,10 @@ export const ui = defineStrings({
     moveDown: 'Descendre',
     moveUp: 'Monter',
     nameRequired: 'Saisissez un nom.',
-    percent: '%{count} %',
+    percent: '%{count} %',
     discardName: {
-      title: 'Abandonner ce nom ?',
-      message: '« %{name} » n’a pas été enregistré.',
+      title: 'Abandonner ce nom ?',
+      message: '« %{name} » n’a pas été enregistré.',
       confirm: 'Abandonner',
       cancel: 'Continuer la saisie',
     },
@@ -69,6 +68,5 @@ export const ui = defineStrings({
       message:
         'Votre bibliothèque a été enregistrée par une version plus récente de Clarino. Elle est intacte et s’ouvrira après la mise à jour.',
     },
-    linkNotFound: 'Ce lien ne mène à rien dans votre bibliothèque.',
   },
 });

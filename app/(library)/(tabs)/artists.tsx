@@ -1,0 +1,1 @@
+export { ArtistsScreen as default } from '@/screens/library/ArtistsScreen';

@@ -1,0 +1,3 @@
+export { LibraryLayout as default } from '@/navigation/LibraryLayout';
+
+export const unstable_settings = { anchor: '(tabs)' };

@@ -1,0 +1,1 @@
+export { RemovedSongsScreen as default } from '@/screens/settings/RemovedSongsScreen';

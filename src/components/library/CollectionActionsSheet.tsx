@@ -1,0 +1,44 @@
+import { useState, type ReactNode } from 'react';
+import { ActionSheet, type Action } from '@/components/ui';
+import type { TrackCollection } from '@/database/library.types';
+import { useServices } from '@/hooks/useServices';
+import { AddToPlaylistSheet } from './AddToPlaylistSheet';
+import { useQueueActions } from './useQueueActions';
+
+export interface CollectionTarget {
+  collection: TrackCollection;
+  trackCount: number;
+  header: ReactNode;
+  /** Shown after the queue actions. */
+  actions?: Action[];
+}
+
+interface CollectionActionsSheetProps {
+  /** `null` hides the sheet. */
+  target: CollectionTarget | null;
+  onClose: () => void;
+}
+
+/** The actions on every track of an album, artist or playlist. */
+export function CollectionActionsSheet({ target, onClose }: CollectionActionsSheetProps) {
+  const { library } = useServices();
+  const [trackIdsToAdd, setTrackIdsToAdd] = useState<string[] | null>(null);
+  const queueActions = useQueueActions(
+    async () => (target ? library.listTrackIds(target.collection) : []),
+    setTrackIdsToAdd,
+  );
+
+  return (
+    <>
+      {target && (
+        <ActionSheet
+          isVisible
+          onClose={onClose}
+          header={target.header}
+          actions={[...(target.trackCount > 0 ? queueActions : []), ...(target.actions ?? [])]}
+        />
+      )}
+      <AddToPlaylistSheet trackIds={trackIdsToAdd} onClose={() => setTrackIdsToAdd(null)} />
+    </>
+  );
+}

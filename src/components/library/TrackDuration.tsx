@@ -1,0 +1,34 @@
+import { ActivityIndicator, View } from 'react-native';
+import { Icon, Text } from '@/components/ui';
+import type { Track } from '@/database/library.types';
+import { useTranslation } from '@/hooks/useTranslation';
+import { formatDuration } from '@/lib/format-duration';
+import { colors } from '@/theme';
+
+interface TrackDurationProps {
+  track: Track;
+  isUnavailable: boolean;
+  hasDuration?: boolean;
+}
+
+/** The end of a track's row: its duration, or its download state while it is not on the device. */
+export function TrackDuration({ track, isUnavailable, hasDuration = true }: TrackDurationProps) {
+  const { translate } = useTranslation();
+  const { downloadState, durationMs } = track;
+
+  if (downloadState === 'local') {
+    return hasDuration && durationMs > 0 ? (
+      <Text variant="mono" color="textTertiary" maxFontSizeMultiplier={1.4}>
+        {formatDuration(durationMs)}
+      </Text>
+    ) : null;
+  }
+  if (isUnavailable) return <Icon name="cloud-offline-outline" color="textTertiary" />;
+  return (
+    <View role="img" aria-label={translate(`library.downloadState.${downloadState}`)}>
+      {downloadState === 'cloudOnly' && <Icon name="cloud-download-outline" color="textTertiary" />}
+      {downloadState === 'downloading' && <ActivityIndicator size="small" color={colors.cyan} />}
+      {downloadState === 'error' && <Icon name="alert-circle-outline" color="warning" />}
+    </View>
+  );
+}

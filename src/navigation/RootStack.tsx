@@ -1,0 +1,50 @@
+import { Stack, useIsFocused } from 'expo-router';
+import type { ReactNode } from 'react';
+import { OverlayHost } from '@/components/ui';
+import { useSetting } from '@/hooks/useSetting';
+import { useBottomBarsHeight } from './useBottomBarsHeight';
+
+const MODAL_OPTIONS = { presentation: 'fullScreenModal', animation: 'slide_from_bottom' } as const;
+
+function RootScreenLayout({ routeName, children }: { routeName: string; children: ReactNode }) {
+  const isFocused = useIsFocused();
+  const bottomBarsHeight = useBottomBarsHeight();
+  return (
+    <OverlayHost
+      isFocused={isFocused}
+      toastBottomOffset={routeName === '(library)' ? bottomBarsHeight : undefined}
+    >
+      {children}
+    </OverlayHost>
+  );
+}
+
+export function RootStack() {
+  const isFirstRun = useSetting('storageMode') === null;
+  return (
+    <Stack
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ route, children }) => (
+        <RootScreenLayout routeName={route.name}>{children}</RootScreenLayout>
+      )}
+    >
+      <Stack.Protected guard={!isFirstRun}>
+        <Stack.Screen name="(library)" options={{ animation: 'fade' }} />
+        <Stack.Screen
+          name="now-playing"
+          options={{
+            ...MODAL_OPTIONS,
+            presentation: 'transparentModal',
+            contentStyle: { backgroundColor: 'transparent' },
+          }}
+        />
+        <Stack.Screen name="queue" options={MODAL_OPTIONS} />
+        <Stack.Screen name="equalizer" options={MODAL_OPTIONS} />
+        <Stack.Screen name="artist-sources" />
+      </Stack.Protected>
+      <Stack.Protected guard={isFirstRun}>
+        <Stack.Screen name="first-run" />
+      </Stack.Protected>
+    </Stack>
+  );
+}
