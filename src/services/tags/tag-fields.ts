@@ -25,6 +25,7 @@ export type TagField = keyof typeof TAG_FIELD_KEYS;
 
 const CUSTOM_TAG_PREFIX = /^(?:TXXX?:|----:[^:]*:|MDTA:(?:COM\.APPLE\.QUICKTIME\.)?)/;
 
+/** Some MP4 taggers end a freeform name with a NUL. */
 export function normalizeTagKey(key: string): string {
-  return key.toUpperCase().replace(CUSTOM_TAG_PREFIX, '').trim();
+  return key.toUpperCase().replaceAll('\0', '').replace(CUSTOM_TAG_PREFIX, '').trim();
 }
