@@ -24,6 +24,7 @@ async function runPreview(): Promise<void> {
 
   await Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM'), metro.exitPromise]);
   await Promise.all([server.closeServer(), metro.stopMetro()]);
+  process.exitCode = (await metro.exitPromise) ?? 0;
 }
 
 runPreview().catch((error: NodeJS.ErrnoException) => {

@@ -21,8 +21,8 @@ const EXPO_ENVIRONMENT = {
 
 export interface MetroProcess {
   url: string;
-  /** Resolves when the process has ended, for any reason. */
-  exitPromise: Promise<unknown>;
+  /** Resolves with the exit code, which is `null` after a signal. */
+  exitPromise: Promise<number | null>;
   stopMetro(): Promise<void>;
 }
 
@@ -50,7 +50,10 @@ export async function startMetro({ isVerbose }: { isVerbose: boolean }): Promise
   });
   const killChild = () => child.kill();
   process.once('exit', killChild);
-  const exitPromise = once(child, 'exit').finally(() => process.off('exit', killChild));
+  const exitPromise = once(child, 'exit').then(([exitCode]) => {
+    process.off('exit', killChild);
+    return exitCode;
+  });
 
   // Expo first prints its own URL, where the app has no engine, so that output is discarded.
   let isReady = false;
