@@ -36,7 +36,7 @@ const PREREQUISITES = [
 ];
 
 function computeSourceStamp(): string {
-  const paths = ['cpp', 'host', 'scripts'].flatMap((directoryName) => {
+  const paths = ['cpp', 'host', 'scripts', 'test/dsp'].flatMap((directoryName) => {
     const directory = join(MODULE_DIRECTORY, directoryName);
     return readdirSync(directory, { recursive: true, encoding: 'utf8' }).map((name) =>
       join(directory, name),
@@ -89,6 +89,7 @@ async function compileAddon(): Promise<void> {
     CMAKE_DIRECTORY,
     '--target',
     'addon',
+    'dsp-tests',
     '--parallel',
     jobCount,
   ]);
