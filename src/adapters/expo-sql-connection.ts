@@ -4,12 +4,12 @@ import type { SqlConnection, SqlValue } from '@/ports/sql-connection';
 
 const DATABASE_FILE_NAME = 'library.db';
 
-export function createExpoSqlConnection(directoryPath: string): SqlConnection {
+export function createExpoSqlConnection(directoryUri: string): SqlConnection {
   // A statement takes several native calls; a write between them could change its rows.
   const enqueueTask = createTaskQueue();
   let database: SQLiteDatabase | undefined;
   const getDatabase = async () =>
-    (database ??= await openDatabaseAsync(DATABASE_FILE_NAME, {}, directoryPath));
+    (database ??= await openDatabaseAsync(DATABASE_FILE_NAME, {}, directoryUri));
 
   return {
     executeScript: (sql) => enqueueTask(async () => (await getDatabase()).execAsync(sql)),
