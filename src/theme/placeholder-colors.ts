@@ -6,7 +6,7 @@ const PLACEHOLDER_COLORS = [
   { background: '#4A2C10', foreground: '#FFBE6B' },
   { background: '#1B2660', foreground: '#8FA5FF' },
   { background: '#4B1C1C', foreground: '#FF9585' },
-  { background: '#2F3A12', foreground: '#C3DD6E' },
+  { background: '#3D1658', foreground: '#DE92FF' },
 ] as const;
 
 /** Returns the same color pair for every use of `name`. */

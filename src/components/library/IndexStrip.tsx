@@ -102,6 +102,7 @@ const styles = StyleSheet.create({
   strip: {
     flex: 1,
     width: sizes.indexStrip,
+    paddingLeft: spacing.xs,
     maxHeight: INDEX_LETTERS.length * MAX_LETTER_HEIGHT,
     alignItems: 'center',
     justifyContent: 'space-around',

@@ -1,17 +1,13 @@
 import { Image } from 'expo-image';
 import { StyleSheet, View, type DimensionValue } from 'react-native';
 import { useArtworkUri } from '@/hooks/useArtworkUri';
-import { motion } from '@/theme';
+import { colors, motion } from '@/theme';
 import { getPlaceholderColors } from '@/theme/placeholder-colors';
 import { BackgroundFade } from './gradients';
 
-/** The cover is laid out at this fraction of the area and scaled up, which keeps the blur cheap. */
-const IMAGE_FRACTION = 1 / 8;
-/** Extra scale that moves the blurred edges out of view. */
-const OVERSCAN = 1.6;
-const BLUR_RADIUS = 8;
-/** Dark enough that white text keeps a 4.5:1 contrast over a white cover. */
-const FADE_OPACITIES = [0.58, 0.7, 0.86, 1];
+const BLUR_RADIUS = 5;
+/** Dark enough that the icons and text over a white cover stay legible. */
+const FADE_OPACITIES = [0.42, 0.66, 0.86, 1];
 
 interface CoverTintProps {
   artworkPath: string | null;
@@ -23,41 +19,43 @@ interface CoverTintProps {
 /** A background in the colors of a cover, which fades into the page. */
 export function CoverTint({ artworkPath, name, height = '100%' }: CoverTintProps) {
   const uri = useArtworkUri(artworkPath);
-  const backgroundColor = getPlaceholderColors(name).background;
+  const backgroundColor = uri === null ? getPlaceholderColors(name).background : colors.background;
 
   return (
-    <View aria-hidden style={[styles.tint, { height, backgroundColor }]}>
-      {uri !== null && (
-        <View style={styles.imageFrame}>
-          <Image
-            source={{ uri }}
-            blurRadius={BLUR_RADIUS}
-            cachePolicy="memory"
-            enforceEarlyResizing
-            transition={motion.fadeDurationMs}
-            style={StyleSheet.absoluteFill}
-          />
-        </View>
-      )}
+    <View aria-hidden style={[styles.tint, { height }]}>
+      <View style={[styles.colorLayer, { backgroundColor }]}>
+        {uri !== null && (
+          <View style={styles.imageFrame}>
+            <Image
+              source={{ uri }}
+              blurRadius={BLUR_RADIUS}
+              cachePolicy="memory"
+              contentFit="fill"
+              enforceEarlyResizing
+              transition={motion.fadeDurationMs}
+              style={StyleSheet.absoluteFill}
+            />
+          </View>
+        )}
+      </View>
       <BackgroundFade opacities={FADE_OPACITIES} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  tint: {
-    position: 'absolute',
-    top: 0,
-    left: 0,
-    right: 0,
-    alignItems: 'center',
-    justifyContent: 'center',
-    overflow: 'hidden',
-    pointerEvents: 'none',
-  },
+  tint: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'none' },
+  // Ends above the fade, so that pixel rounding cannot leave a line of color.
+  colorLayer: { flex: 1, marginBottom: 2, overflow: 'hidden' },
+  // The cover is decoded small, which keeps the blur cheap, then scaled to twice the area. That
+  // shows its top left corner, whose color is purer than the average of the whole picture.
   imageFrame: {
-    width: `${IMAGE_FRACTION * 100}%`,
-    height: `${IMAGE_FRACTION * 100}%`,
-    transform: [{ scale: OVERSCAN / IMAGE_FRACTION }],
+    position: 'absolute',
+    top: '-20%',
+    left: '-20%',
+    width: '12.5%',
+    height: '12.5%',
+    transform: [{ scale: 16 }],
+    transformOrigin: 'top left',
   },
 });

@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import DraggableFlatList, { type RenderItemParams } from 'react-native-draggable-flatlist';
 import { playHaptic } from './haptics';
@@ -48,6 +48,12 @@ export function ReorderableList<Item>({
   const [drop, setDrop] = useState<{ source: Item[]; reordered: Item[] } | null>(null);
   const visibleItems = drop?.source === items ? drop.reordered : items;
 
+  useEffect(() => {
+    if (drop === null) return undefined;
+    const timeout = setTimeout(() => setDrop(null), DROP_TIMEOUT_MS);
+    return () => clearTimeout(timeout);
+  }, [drop]);
+
   function renderRow({ item, getIndex, drag, isActive }: RenderItemParams<Item>) {
     const index = getIndex() ?? 0;
     if (isFixed?.(item)) return renderItem(item, index);
@@ -82,12 +88,7 @@ export function ReorderableList<Item>({
       onPlaceholderIndexChange={() => playHaptic('selection')}
       onDragEnd={({ from, to, data }) => {
         if (from === to) return;
-        const nextDrop = { source: items, reordered: data };
-        setDrop(nextDrop);
-        setTimeout(
-          () => setDrop((current) => (current === nextDrop ? null : current)),
-          DROP_TIMEOUT_MS,
-        );
+        setDrop({ source: items, reordered: data });
         onMove(from, to);
       }}
       {...(onScrollOffsetChange && { onScrollOffsetChange })}
