@@ -29,9 +29,14 @@ const NUMBER_WIDTH = 10;
 /** Follows `z` in byte order, so that the `#` section is last. */
 const NON_LETTER_PREFIX = '~';
 
+/** Returns the NFC form. Hermes normalizes through the platform, so ASCII text skips the call. */
+export function normalizeUnicode(text: string): string {
+  return NON_ASCII.test(text) ? text.normalize('NFC') : text;
+}
+
 /** Makes texts equal that differ only in case or Unicode normalization. */
 export function foldCase(text: string): string {
-  return text.normalize('NFC').toLowerCase();
+  return normalizeUnicode(text).toLowerCase();
 }
 
 /** Makes texts equal that differ only in case, accents, ligatures, quote style or white space. */

@@ -1,6 +1,6 @@
 import { hashText } from '@/lib/hash-text';
 import { getBaseName, getParentPath, joinPath } from '@/lib/relative-paths';
-import { foldText } from '@/lib/text-keys';
+import { foldText, normalizeUnicode } from '@/lib/text-keys';
 import { UNKNOWN_ALBUM } from './placeholder-names';
 
 interface FileIdentity {
@@ -10,7 +10,7 @@ interface FileIdentity {
 
 /** Matches "CD1", "Disc 2 - Bonus", "Disque 3" and "Album (Disc 1)". */
 const DISC_DIRECTORY_NAME =
-  /^(?:(.*?)[\s._([-]+)?(?:cd|dis[ck]|disque)[\s._-]*(\d{1,3})(?:$|[)\]]|\s*[-–:([]|\s+of\s)/i;
+  /^(?:(.*?)[\s._([-]+)?(?:cd|dis[ck]|disque)[\s._-]*(\d{1,3})(?:$|[)\]]|\s*[-–:([](?!\d)|\s+of\s)/i;
 
 export interface AlbumLocation {
   /** Equal for all disc directories of an album. */
@@ -30,7 +30,7 @@ export function locateAlbum(directory: string): AlbumLocation {
 
 /** Equal for a file and its copy in the other storage root. */
 export function createFileKey({ relativePath, sizeBytes }: FileIdentity): string {
-  return `${sizeBytes}:${relativePath.normalize('NFC')}`;
+  return `${sizeBytes}:${normalizeUnicode(relativePath)}`;
 }
 
 export function createTrackId(file: FileIdentity): string {
@@ -45,7 +45,7 @@ export function createArtistId(name: string): string {
 export function createAlbumKey(relativePath: string, album: string, artistId: string): string {
   const { albumDirectory } = locateAlbum(getParentPath(relativePath));
   const title = album === UNKNOWN_ALBUM ? artistId : foldText(album);
-  return hashText(`${albumDirectory.normalize('NFC')}\n${title}`);
+  return hashText(`${normalizeUnicode(albumDirectory)}\n${title}`);
 }
 
 export function createAlbumId(

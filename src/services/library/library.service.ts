@@ -36,6 +36,14 @@ export function createLibraryService({
     return appDirectories;
   }
 
+  const resolveTrackPath: LibraryService['resolveTrackPath'] = async (track) => {
+    const directory = await storageRoots.getRoot(track.storage)?.getDirectory();
+    return directory ? fileStorage.resolvePath(directory, track.relativePath) : null;
+  };
+
+  const announceRemoval = (trackIds: string[]) =>
+    libraryEvents.emitEvent({ type: 'tracksRemoved', trackIds, reason: 'removedByUser' });
+
   const setRemoved = (trackIds: string[], isRemoved: boolean) =>
     changeTracksInBatches(database, trackIds, (orm, batchIds) =>
       trackQueries.updateTracks(orm, batchIds, { isRemoved }),
@@ -66,10 +74,7 @@ export function createLibraryService({
     getArtist: (artistId) => artistQueries.getArtist(orm, artistId),
     listArtistAlbums: (artistId) => albumQueries.listArtistAlbums(orm, artistId),
 
-    async resolveTrackPath({ storage, relativePath }) {
-      const directory = await storageRoots.getRoot(storage)?.getDirectory();
-      return directory ? fileStorage.resolvePath(directory, relativePath) : null;
-    },
+    resolveTrackPath,
     getArtworkUri: (artworkPath) => `${getAppDirectories().dataDirectoryUri}/${artworkPath}`,
     getArtworkFilePath: (artworkPath) => `${getAppDirectories().dataDirectory}/${artworkPath}`,
 
@@ -88,27 +93,28 @@ export function createLibraryService({
 
     async removeTracks(trackIds) {
       await setRemoved(trackIds, true);
-      libraryEvents.emitEvent({ type: 'tracksRemoved', trackIds, reason: 'removedByUser' });
+      announceRemoval(trackIds);
     },
     restoreTracks: (trackIds) => setRemoved(trackIds, false),
 
     async deleteTrackFiles(trackIds) {
       const deletedIds: string[] = [];
+      const hiddenIds: string[] = [];
       try {
         for (const { id, storage, relativePath } of await getTrackRows(orm, trackIds)) {
           const root = storageRoots.getRoot(storage);
           if (root === null) throw new Error(`No root for storage=${storage}`);
+          const otherStorage = storage === 'local' ? 'cloud' : 'local';
+          const copyPath = await resolveTrackPath({ storage: otherStorage, relativePath });
           await root.deleteFile(relativePath);
-          deletedIds.push(id);
+          // A storage switch can leave a second copy, which the next scan would add again.
+          (copyPath === null ? deletedIds : hiddenIds).push(id);
         }
       } finally {
-        // Also after a failure, so that no row outlives its file.
+        // Also after a failure, so that no visible row outlives its file.
         await changeTracksInBatches(database, deletedIds, trackQueries.deleteTracks);
-        libraryEvents.emitEvent({
-          type: 'tracksRemoved',
-          trackIds: deletedIds,
-          reason: 'removedByUser',
-        });
+        await setRemoved(hiddenIds, true);
+        announceRemoval([...deletedIds, ...hiddenIds]);
       }
       await artworkStore.deleteUnreferencedArtwork();
     },

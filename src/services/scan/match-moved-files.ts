@@ -1,6 +1,6 @@
 import type { Orm } from '@/database/database';
 import { getTrackRows, type IndexedRow } from '@/database/queries/track-files.queries';
-import { appendToGroup, splitIntoBatches } from '@/lib/batches';
+import { splitIntoBatches } from '@/lib/batches';
 import { getBaseName } from '@/lib/relative-paths';
 import { yieldToEventLoop } from '@/lib/time-slicing';
 import { BATCH_SIZE } from '../library/change-tracks';
@@ -29,7 +29,7 @@ const DURATION_TOLERANCE_MS = 1000;
 /** Bounds the work when thousands of absent files share a key. */
 const MAX_CANDIDATE_COUNT = 50;
 
-/** Two rows that share a key are candidates for being the same file. The surest key is first. */
+/** Two rows that share a key are candidates for being the same file. */
 function createMatchKeys(row: IndexedRow): string[] {
   const { relativePath, sizeBytes, modifiedAt, durationMs, title, artist, album } = row;
   const keys = [
@@ -67,35 +67,42 @@ export async function loadMovedFileMatcher(
   orm: Orm,
   absentIds: string[],
 ): Promise<MovedFileMatcher> {
-  const rowsByKey = new Map<string, IndexedRow[]>();
+  const availableRows = new Map<string, IndexedRow>();
+  const rowsByKey = new Map<string, Set<IndexedRow>>();
   for (const batchIds of splitIntoBatches(absentIds, BATCH_SIZE)) {
     for (const row of await getTrackRows(orm, batchIds)) {
-      for (const key of createMatchKeys(row)) appendToGroup(rowsByKey, key, row);
+      availableRows.set(row.id, row);
+      for (const key of createMatchKeys(row)) {
+        rowsByKey.set(key, (rowsByKey.get(key) ?? new Set<IndexedRow>()).add(row));
+      }
     }
     await yieldToEventLoop();
   }
-  const takenIds = new Set<string>();
 
-  function listCandidates(key: string): IndexedRow[] {
-    const candidates: IndexedRow[] = [];
-    for (const row of rowsByKey.get(key) ?? []) {
-      if (candidates.length === MAX_CANDIDATE_COUNT) break;
-      if (!takenIds.has(row.id)) candidates.push(row);
+  function findBestMatch(row: IndexedRow): IndexedRow | null {
+    let bestMatch: IndexedRow | null = null;
+    let bestScore = -1;
+    for (const key of createMatchKeys(row)) {
+      let candidateCount = 0;
+      for (const candidate of rowsByKey.get(key) ?? []) {
+        if (++candidateCount > MAX_CANDIDATE_COUNT) break;
+        const score = canBeSameRecording(candidate, row) ? countEqualColumns(candidate, row) : -1;
+        if (score > bestScore) [bestMatch, bestScore] = [candidate, score];
+      }
     }
-    return candidates;
+    return bestMatch;
   }
 
   return {
-    isTaken: (trackId) => takenIds.has(trackId),
+    isTaken: (trackId) => !availableRows.has(trackId),
     takePredecessor(row) {
-      if (takenIds.size === absentIds.length) return null;
-      const [predecessor] = [...new Set(createMatchKeys(row).flatMap(listCandidates))]
-        .filter((candidate) => canBeSameRecording(candidate, row))
-        .map((candidate) => ({ candidate, score: countEqualColumns(candidate, row) }))
-        .sort((left, right) => right.score - left.score);
-      if (predecessor === undefined) return null;
-      takenIds.add(predecessor.candidate.id);
-      return predecessor.candidate;
+      if (availableRows.size === 0) return null;
+      // An import can bring a file back under the very id of an absent row.
+      const predecessor = availableRows.get(row.id) ?? findBestMatch(row);
+      if (predecessor === null) return null;
+      availableRows.delete(predecessor.id);
+      for (const key of createMatchKeys(predecessor)) rowsByKey.get(key)?.delete(predecessor);
+      return predecessor;
     },
   };
 }

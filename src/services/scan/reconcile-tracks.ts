@@ -71,17 +71,26 @@ export async function hideAbsentTracks(
   { listings, plan, isInherited }: IndexingSession,
   storage: StorageKind,
 ): Promise<void> {
-  const trackIds = plan.absentRecords
-    .filter((record) => record.storage === storage && !record.isMissing && !isInherited(record.id))
-    .map((record) => record.id);
-  if (trackIds.length === 0) return;
-
+  const records = plan.absentRecords.filter(
+    (record) => record.storage === storage && !isInherited(record.id),
+  );
   const rootFiles = listings.filesByStorage.get(storage) ?? [];
   const hasAudioFiles = rootFiles.some((file) => getFormatFromName(file.name) !== null);
-  await changeTracksInBatches(database, trackIds, async (orm, batchIds) => {
-    await updateTracks(orm, batchIds, { isMissing: true });
-    if (hasAudioFiles) await deleteTracksWithoutUserData(orm, batchIds);
-  });
-  const reason = hasAudioFiles ? 'fileMissing' : 'rootUnavailable';
-  libraryEvents.emitEvent({ type: 'tracksRemoved', trackIds, reason });
+
+  const trackIds = records.filter((record) => !record.isMissing).map((record) => record.id);
+  if (trackIds.length > 0) {
+    await changeTracksInBatches(database, trackIds, (orm, batchIds) =>
+      updateTracks(orm, batchIds, { isMissing: true }),
+    );
+    const reason = hasAudioFiles ? 'fileMissing' : 'rootUnavailable';
+    libraryEvents.emitEvent({ type: 'tracksRemoved', trackIds, reason });
+  }
+
+  if (!hasAudioFiles) return;
+  for (const batch of splitIntoBatches(records, BATCH_SIZE)) {
+    const batchIds = batch.map((record) => record.id);
+    // These rows are hidden, so no reader needs a notification.
+    await database.runTransaction([], (orm) => deleteTracksWithoutUserData(orm, batchIds));
+    await yieldToEventLoop();
+  }
 }

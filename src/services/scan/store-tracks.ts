@@ -1,6 +1,9 @@
 import type { Database, Orm } from '@/database/database';
-import { changeTrackId, upsertTracks } from '@/database/queries/track-files.queries';
-import type { IndexedRow } from '@/database/queries/track-files.queries';
+import {
+  changeTrackId,
+  upsertTracks,
+  type IndexedRow,
+} from '@/database/queries/track-files.queries';
 import { updateTracks } from '@/database/queries/tracks.queries';
 import { forEachInSlices } from '@/lib/time-slicing';
 import { changeTracks } from '../library/change-tracks';
@@ -43,7 +46,9 @@ export async function storeTracks(
     const { row, isRead } = result;
     const isExisting = existingIds.has(row.id);
     const predecessor = isExisting ? null : matcher.takePredecessor(row);
-    if (predecessor) idChanges.push({ previousId: predecessor.id, id: row.id });
+    if (predecessor && predecessor.id !== row.id) {
+      idChanges.push({ previousId: predecessor.id, id: row.id });
+    }
     const hasStoredTags = isExisting || Boolean(predecessor?.codec);
     if (!isRead && hasStoredTags) relocations.push({ row, predecessor });
     else replacements.push(result);

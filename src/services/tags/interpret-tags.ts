@@ -30,7 +30,7 @@ const R128_OFFSET_DB = 5;
 const R128_STEPS_PER_DB = 256;
 
 const KNOWN_KEYS = new Set<string>(Object.values(TAG_FIELD_KEYS).flat());
-const CONTROL_CHARACTERS = /[\p{Cc}\ufeff]+/gu;
+const CONTROL_CHARACTERS = /[\x00-\x1f\x7f\ufeff]+/g;
 
 export function joinNames(names: string[]): string | null {
   return names.length === 0 ? null : names.join(', ');
