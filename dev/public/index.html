@@ -40,6 +40,14 @@
         display: flex;
         height: 100%;
       }
+      #root:empty::after {
+        content: 'Loading the app. The first bundle takes about a minute.';
+        max-width: 240px;
+        margin: auto;
+        color: #b4b4c0;
+        font: 15px/22px system-ui, sans-serif;
+        text-align: center;
+      }
       /* A desktop browser reports no insets, so the element that measures them gets a phone's. */
       body > [style*='env(safe-area-inset-top)'] {
         padding-top: var(--inset-top) !important;

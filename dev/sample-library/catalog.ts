@@ -44,10 +44,10 @@ export const SAMPLE_ALBUMS: SampleAlbum[] = [
     encoding: 'flac',
     style: { ...BASE_STYLE, swing: 0.15 },
     tracks: [
-      { title: 'Slack Water', durationSeconds: 18 },
+      { title: 'Slack Water', durationSeconds: 14 },
       { title: 'Blue Hour', durationSeconds: 30 },
-      { title: 'The Pilot Boat', durationSeconds: 14 },
-      { title: 'Salt and Rope', durationSeconds: 13 },
+      { title: 'The Pilot Boat', durationSeconds: 12 },
+      { title: 'Salt and Rope', durationSeconds: 11 },
     ],
   },
   {
@@ -61,7 +61,7 @@ export const SAMPLE_ALBUMS: SampleAlbum[] = [
     tracks: [
       { title: 'Après la pluie', durationSeconds: 8 },
       { title: 'Écume', durationSeconds: 6 },
-      { title: "L'Île aux cœurs", durationSeconds: 8, encoding: 'alac' },
+      { title: "L'Île aux cœurs", durationSeconds: 7, encoding: 'alac' },
     ],
   },
   {
@@ -142,7 +142,7 @@ export const SAMPLE_ALBUMS: SampleAlbum[] = [
     encoding: 'dsf',
     style: { ...BASE_STYLE, melody: 'bell', beatsPerBar: 3, beatsPerMinute: 120 },
     tracks: [
-      { title: 'First Light', durationSeconds: 5 },
+      { title: 'First Light', durationSeconds: 3 },
       { title: 'Quantum', durationSeconds: 3, encoding: 'dff' },
       { title: 'Zero Crossing', durationSeconds: 3, encoding: 'wav' },
     ],

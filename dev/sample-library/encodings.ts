@@ -19,7 +19,7 @@ export const ENCODINGS = {
   opus: { extension: 'opus', sampleRate: 48_000, channelCount: 2, codecOptions: '-c:a libopus -b:a 36k' },
   vorbis: { ...CD_FORMAT, extension: 'ogg', codecOptions: '-c:a libvorbis -q:a 3' },
   wav: { extension: 'wav', sampleRate: 44_100, channelCount: 1, codecOptions: '-c:a pcm_s16le' },
-  dsf: { extension: 'dsf', sampleRate: 176_400, channelCount: 1, codecOptions: '' },
+  dsf: { extension: 'dsf', sampleRate: 176_400, channelCount: 2, codecOptions: '' },
   dff: { extension: 'dff', sampleRate: 176_400, channelCount: 1, codecOptions: '' },
 } satisfies Record<string, Encoding>;
 

@@ -29,10 +29,15 @@ const STABLE_FRAME_INTERVAL_MS = 250;
 
 /** Repeats until two frames are equal. An endless animation, such as level bars, uses every attempt. */
 async function saveStableFrame(page: Page, outputPath: string): Promise<void> {
-  await getAppFrame(page).waitForFunction(
-    () =>
-      document.fonts.status === 'loaded' && [...document.images].every((image) => image.complete),
-  );
+  await getAppFrame(page).waitForFunction(() => {
+    // Images load lazily, so one that is hidden or outside the window may never complete.
+    const isLoading = [...document.images].some((image) => {
+      const { top, right, bottom, left } = image.getBoundingClientRect();
+      const isInWindow = bottom > 0 && right > 0 && top < innerHeight && left < innerWidth;
+      return isInWindow && image.checkVisibility() && !image.complete;
+    });
+    return document.fonts.status === 'loaded' && !isLoading;
+  });
   await page.mouse.move(0, 0);
   let previousFrame: Buffer | null = null;
   for (let attemptIndex = 0; attemptIndex < STABLE_FRAME_ATTEMPT_COUNT; attemptIndex++) {

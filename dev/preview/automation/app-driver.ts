@@ -46,7 +46,7 @@ export function createAppDriver(page: Page): AppDriver {
   };
 }
 
-/** Waits until the services have started and the first scan has finished. */
+/** Waits until the services have started, the first scan has finished and its banner is gone. */
 export async function waitForStartup(page: Page, waitsForScan = true): Promise<void> {
   await getAppFrame(page).waitForFunction(() => window.previewApp !== undefined, undefined, {
     timeout: LAUNCH_TIMEOUT_MS,
@@ -57,7 +57,10 @@ export async function waitForStartup(page: Page, waitsForScan = true): Promise<v
       const { scan, settings, startup } = window.previewApp!.services;
       const isFirstRun = settings.store.getState().storageMode === null;
       const isReady = startup.store.getState().status === 'ready';
-      return isReady && (isFirstRun || scan.store.getState().hasScanned);
+      const { hasScanned, indexedCount: indexed, totalCount: total } = scan.store.getState();
+      const bannerText = settings.translate('library.scan.progress', { indexed, total });
+      const hasBanner = document.body.textContent.includes(bannerText);
+      return isReady && (isFirstRun || hasScanned) && !hasBanner;
     },
     undefined,
     { timeout: LAUNCH_TIMEOUT_MS, polling: 50 },

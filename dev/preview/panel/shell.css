@@ -52,7 +52,6 @@ body {
   height: var(--phone-height);
   margin-block: 12px;
   overflow: hidden;
-  place-items: center;
   border: 8px solid #000;
   border-radius: calc(var(--phone-height) / 16);
   background: #06060a;
@@ -60,11 +59,7 @@ body {
     0 0 0 1.5px #3a3a48,
     0 30px 80px rgb(0 0 0 / 55%);
 }
-.phone > * {
-  grid-area: 1 / 1;
-}
 iframe {
-  z-index: 1;
   width: 100%;
   height: 100%;
   border: 0;

@@ -9,7 +9,6 @@
   </head>
   <body>
     <main class="phone">
-      <p class="note">Bundling the app…</p>
       <iframe title="Clarino" name="app" allow="autoplay; clipboard-read; clipboard-write"></iframe>
     </main>
     <aside aria-label="Simulator">

@@ -13,8 +13,9 @@ const EXPO_ENVIRONMENT = {
   EXPO_NO_TELEMETRY: '1',
   // No Bonjour announcement and no debugger download.
   EXPO_UNSTABLE_HEADLESS: '1',
+  // Headless mode would skip this check and print a warning about it.
+  EXPO_NO_WEB_SETUP: '0',
   EXPO_NO_METRO_LAZY: '1',
-  EXPO_NO_TYPESCRIPT_SETUP: '1',
   // Vitest sets "test", which selects Jest's Babel plugins.
   NODE_ENV: 'development',
 } as const;

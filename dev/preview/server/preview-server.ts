@@ -55,6 +55,7 @@ export async function startPreviewServer({
       return response.writeHead(preset ? 200 : 400).end();
     }
     // The shell and the app share each route's URL; the browser says which one it is loading.
+    response.setHeader('vary', 'sec-fetch-dest');
     const isShellRequest = showsPanel && request.headers['sec-fetch-dest'] === 'document';
     const resource = isShellRequest ? SHELL_DOCUMENT : STATIC_RESOURCES.get(pathname);
     if (!resource) return metroProxy.forwardRequest(request, response);
