@@ -1,0 +1,274 @@
+import { readFileSync } from 'node:fs';
+
+import { describe, expect, test } from 'vitest';
+
+import { encodeDff, encodeDsf } from '../../dev/encoders/dsd-files';
+import { DSD64_RATE, modulateDsd } from '../../dev/encoders/dsd-modulator';
+import {
+  DSD_FIXTURE_NAMES,
+  getFixturePath,
+  LOSSLESS_FIXTURES,
+  LOSSY_FIXTURES,
+} from '../fixtures/audio/catalog';
+import { createSignal, createSweep, getToneSample } from '../fixtures/audio/signals';
+import { createId3Tag } from '../support/audio-files/tags';
+import {
+  CD_FORMAT,
+  measureMaxError,
+  measurePeak,
+  measureRmsError,
+  renderFiles,
+  writeTemporaryFile,
+  writeWav,
+} from './engine-harness';
+
+const readFixture = (fileName: string) => readFileSync(getFixturePath(fileName));
+
+describe('lossless audio', () => {
+  test.each(Object.entries(LOSSLESS_FIXTURES))(
+    '%s equals its source bit for bit',
+    async (fileName, fixture) => {
+      const { samples } = await renderFiles([getFixturePath(fileName)]);
+
+      expect(measureMaxError(samples, createSweep(fixture, fixture.bitDepth!))).toBe(0);
+    },
+  );
+
+  test.each(['int16', 'int24', 'int32', 'float32', 'float64'] as const)(
+    '%s WAV keeps its extreme values',
+    async (encoding) => {
+      const source = [-1, 1 - 2 ** -15, 2 ** -15, 0];
+
+      const { samples } = await renderFiles([writeWav(source, { encoding })]);
+
+      expect([...samples]).toEqual(source);
+    },
+  );
+
+  test('float WAV keeps samples above full scale', async () => {
+    const { samples } = await renderFiles([writeWav([1.5, -2], { encoding: 'float32' })]);
+
+    expect([...samples]).toEqual([1.5, -2]);
+  });
+
+  test('FLAC without a total sample count has its true duration', async () => {
+    const file = readFixture('sweep-16-bit.flac').fill(0, 22, 26);
+
+    const { format } = await renderFiles([writeTemporaryFile('streamed.flac', file)]);
+
+    expect(format.source.durationMs).toBeCloseTo(132_307 / 44.1, 6);
+  });
+});
+
+describe('lossy audio', () => {
+  test.each(Object.entries(LOSSY_FIXTURES))(
+    '%s has the length and timing of its source',
+    async (fileName, fixture) => {
+      const { samples } = await renderFiles([getFixturePath(fileName)]);
+
+      // A shift of one frame would raise the error to 0.025.
+      expect(measureRmsError(samples, createSweep(fixture))).toBeLessThan(0.015);
+    },
+  );
+
+  test('VBR MP3 without a header has the duration that it plays for', async () => {
+    const { format, frameCount } = await renderFiles([getFixturePath('sweep-vbr-headerless.mp3')]);
+
+    expect(format.source.durationMs).toBeCloseTo(frameCount / 44.1, 6);
+  });
+
+  test.each(['sweep-vbr-headerless.mp3', 'sweep-cbr.mp3'])(
+    '60 concatenated copies of %s play for their reported duration',
+    async (fileName) => {
+      const path = writeTemporaryFile(
+        'long.mp3',
+        Buffer.concat(Array(60).fill(readFixture(fileName))),
+      );
+
+      const { format, frameCount } = await renderFiles([path]);
+
+      expect(frameCount).toBeGreaterThan(60 * 132_307);
+      expect(format.source.durationMs).toBeCloseTo(frameCount / 44.1, 6);
+    },
+  );
+
+  test('the Opus header gain is applied exactly once', async () => {
+    const unchanged = await renderFiles([getFixturePath('sweep.opus')]);
+
+    const attenuated = await renderFiles([getFixturePath('sweep-header-gain.opus')]);
+
+    expect(measurePeak(attenuated.samples) / measurePeak(unchanged.samples)).toBeCloseTo(
+      10 ** (-6 / 20),
+      4,
+    );
+  });
+
+  test('both links of a chained Ogg file play', async () => {
+    const file = Buffer.concat([
+      readFixture('sweep-short-vorbis.ogg'),
+      readFixture('sweep-vorbis.ogg'),
+    ]);
+
+    const { frameCount } = await renderFiles([writeTemporaryFile('chained.ogg', file)]);
+
+    expect(frameCount / (10_007 + 132_307)).toBeCloseTo(1, 1);
+  });
+});
+
+describe('DSD', () => {
+  test.each(DSD_FIXTURE_NAMES)('%s converts to the tone at 88.2 kHz', async (fileName) => {
+    const { samples } = await renderFiles([getFixturePath(fileName)]);
+
+    const expected = createSignal(
+      { sampleRate: 88_200, channelCount: 2, frameCount: 3528 },
+      (time, channel) => (channel === 0 ? getToneSample(time) : -getToneSample(time)),
+    );
+    expect(measureRmsError(samples, expected)).toBeLessThan(0.005);
+  });
+
+  test('compressed and uncompressed DST frames decode to the source bits', async () => {
+    const uncompressed = await renderFiles([getFixturePath('tone.dff')]);
+
+    const compressed = await renderFiles([getFixturePath('tone-dst.dff')]);
+
+    expect(measureMaxError(compressed.samples, uncompressed.samples)).toBe(0);
+  });
+
+  test('DST plays as PCM even when DoP is requested', async () => {
+    const { format } = await renderFiles([getFixturePath('tone-dst.dff')], { dsdOutput: 'dop' });
+
+    expect(format).toMatchObject({ isDop: false, outputSampleRate: 88_200 });
+  });
+
+  test.each([
+    [1, 88_200],
+    [2, 176_400],
+    [4, 176_400],
+    [8, 176_400],
+  ])('DSD at %i times the base rate converts to %i Hz', async (multiple, sampleRate) => {
+    const dsdRate = DSD64_RATE * multiple;
+    const file = encodeDff({
+      dsdRate,
+      channels: [modulateDsd(getToneSample, dsdRate / 800, dsdRate)],
+    });
+
+    const { format, frameCount } = await renderFiles([writeTemporaryFile('tone.dff', file)]);
+
+    expect([format.outputSampleRate, frameCount]).toEqual([sampleRate, sampleRate / 100]);
+  });
+
+  test('the padding of the last DSF block does not play', async () => {
+    const file = encodeDsf({ channels: [new Uint8Array(5000).fill(0x69)] });
+
+    const { samples } = await renderFiles([writeTemporaryFile('silence.dsf', file)]);
+
+    expect(measureMaxError(samples, new Float64Array(1250))).toBeLessThan(1e-4);
+  });
+
+  test('DFF with an overstated outer chunk size plays in full', async () => {
+    const file = readFixture('tone.dff').fill(0x7f, 8, 10);
+
+    expect((await renderFiles([writeTemporaryFile('overstated.dff', file)])).frameCount).toBe(3528);
+  });
+});
+
+describe('format detection', () => {
+  test.each([
+    ['sweep-24-bit.flac', 'flac', 'flac'],
+    ['sweep.opus', 'ogg', 'opus'],
+    ['sweep-flac.ogg', 'ogg', 'flac'],
+    ['sweep-vbr.mp3', 'mp3', 'mp3'],
+    ['sweep-24-bit-alac.m4a', 'm4a', 'alac'],
+    ['tone.dsf', 'dsf', 'dsd'],
+  ])('%s is recognized under a wrong extension', async (fileName, container, codec) => {
+    const { format } = await renderFiles([writeTemporaryFile('song.wav', readFixture(fileName))]);
+
+    expect(format.source).toMatchObject({ container, codec });
+  });
+
+  test.each(['sweep-24-bit.flac', 'sweep-rf64.wav', 'sweep.opus', 'sweep-24-bit-alac.m4a'])(
+    '%s plays with an ID3 tag in front',
+    async (fileName) => {
+      const original = await renderFiles([getFixturePath(fileName)]);
+      const file = Buffer.concat([createId3Tag({ title: 'Prefix' }), readFixture(fileName)]);
+
+      const tagged = await renderFiles([writeTemporaryFile(fileName, file)]);
+
+      expect(measureMaxError(tagged.samples, original.samples)).toBe(0);
+    },
+  );
+
+  test('a path with URL characters and emoji opens', async () => {
+    const path = writeTemporaryFile('concat:a#1 100%?"🎵.FLAC', readFixture('sweep-24-bit.flac'));
+
+    expect((await renderFiles([path])).frameCount).toBe(10_007);
+  });
+});
+
+describe('conversion to the output format', () => {
+  test('mono plays unchanged on both sides', async () => {
+    const { samples } = await renderFiles([writeWav([0.5, -0.25], { channelCount: 1 })], {
+      channelCount: 2,
+    });
+
+    expect([...samples]).toEqual([0.5, 0.5, -0.25, -0.25]);
+  });
+
+  test.each([3, 4, 5, 6, 7, 8])(
+    '%i full-scale channels downmix to full scale without clipping',
+    async (channelCount) => {
+      const { samples } = await renderFiles(
+        [writeWav(Array(channelCount).fill(-1), { channelCount })],
+        { channelCount: 2 },
+      );
+
+      expect(measureMaxError(samples, [-1, -1])).toBeLessThan(1e-12);
+    },
+  );
+
+  test('the left surround channel of 5.1 stays on the left', async () => {
+    const { samples } = await renderFiles([writeWav([0, 0, 0, 0, 0.5, 0], { channelCount: 6 })], {
+      channelCount: 2,
+    });
+
+    expect([...samples]).toEqual([expect.closeTo(0.146, 3), 0]);
+  });
+
+  test.each([
+    [44_100, 48_000],
+    [192_000, 44_100],
+    [35_467, 48_000],
+  ])(
+    'resampling from %i to %i Hz keeps the timing, with errors below −120 dB',
+    async (sourceRate, sampleRate) => {
+      const createTone = (rate: number) =>
+        createSignal({ sampleRate: rate, channelCount: 2, frameCount: rate }, getToneSample);
+      const path = writeWav(createTone(sourceRate), {
+        sampleRate: sourceRate,
+        encoding: 'float64',
+      });
+
+      const { samples } = await renderFiles([path], { sampleRate });
+
+      expect(
+        measureMaxError(
+          samples.subarray(2000, -2000),
+          createTone(sampleRate).subarray(2000, -2000),
+        ),
+      ).toBeLessThan(1e-6);
+    },
+  );
+
+  test('downsampling removes a tone above the new Nyquist frequency', async () => {
+    const source = createSignal({ ...CD_FORMAT, sampleRate: 96_000, frameCount: 9600 }, (time) =>
+      Math.sin(2 * Math.PI * 22_500 * time),
+    );
+
+    const { samples } = await renderFiles(
+      [writeWav(source, { sampleRate: 96_000, encoding: 'float64' })],
+      CD_FORMAT,
+    );
+
+    expect(measurePeak(samples.subarray(1000, -1000))).toBeLessThan(1e-6);
+  });
+});
