@@ -31,7 +31,17 @@ export const scenes: Scene[] = [
     name: 'stale-link',
     async setUp({ page, runInApp, translate }) {
       await runInApp(async ({ router }) => router.navigate('/open/song/0'));
-      await page.getByText(translate('handsFree.itemGone')).last().waitFor();
+      await page.getByText(translate('handsFree.itemGone')).waitFor();
+    },
+  },
+  {
+    name: 'song-link',
+    async setUp({ page, runInApp }) {
+      await runInApp(async ({ services, router }) => {
+        const [track] = await services.library.listTracks({ type: 'all' }, { search: 'Blue Hour' });
+        router.navigate(`/open/song/${track?.id}`);
+      });
+      await page.getByText('FLAC 16/44.1').waitFor();
     },
   },
   {

@@ -1,4 +1,4 @@
-import { and, count, desc, gt, inArray, isNotNull, lte, eq, or, sql } from 'drizzle-orm';
+import { and, count, desc, gt, inArray, isNotNull, eq, notInArray, sql } from 'drizzle-orm';
 import type { Orm } from '../database';
 import { artists } from '../schema/artists';
 import { isVisible, tracks } from '../schema/tracks';
@@ -17,14 +17,12 @@ export interface MixCriteria {
   /** Tracks with one of these artists or genres come first. */
   artistIds: string[];
   genres: string[];
-  maxTracksPerArtist: number;
-  /** A placeholder that stands for many artists, so `maxTracksPerArtist` does not apply to it. */
-  unlimitedArtistName: string;
-  limit: number;
 }
 
 export interface MixCandidate {
   id: string;
+  artistId: string;
+  artist: string;
   matchesCriteria: boolean;
   /** A favorite, or one of the most played tracks. */
   isPreferred: boolean;
@@ -68,42 +66,33 @@ export function listArtistStatistics(orm: Orm, limit: number): Promise<ArtistSta
 }
 
 /**
- * Returns a random sample in order of priority: tracks that match the criteria, then preferred
- * tracks, then the others. Within each, tracks that are on the device and readable come first.
+ * Returns a random sample in order of priority: tracks that match the criteria come first, and
+ * within those and the rest, preferred tracks, then others, then unreadable or cloud-only ones.
  */
-export function listMixCandidates(orm: Orm, criteria: MixCriteria): Promise<MixCandidate[]> {
+export function listMixCandidates(
+  orm: Orm,
+  { artistIds, genres }: MixCriteria,
+  { excludedArtistIds, limit }: { excludedArtistIds: string[]; limit: number },
+): Promise<MixCandidate[]> {
   const topPlayedIds = orm
     .select({ id: tracks.id })
     .from(tracks)
     .where(and(isVisible, gt(tracks.playCount, 0)))
     .orderBy(desc(tracks.playCount))
     .limit(TOP_PLAYED_COUNT);
-  const matchesCriteria = sql`ifnull(${inArray(tracks.artistId, criteria.artistIds)} or ${inArray(tracks.genre, criteria.genres)}, 0)`;
-  const isPreferred = sql`(${tracks.isFavorite} or (${tracks.playCount} > 0 and ${inArray(tracks.id, topPlayedIds)}))`;
+  const matchesCriteria = sql`ifnull(${inArray(tracks.artistId, artistIds)} or ${inArray(tracks.genre, genres)}, 0)`;
   const isPlayable = sql`(${tracks.downloadState} = 'local' and ${tracks.codec} is not null)`;
-  const priority = sql<number>`${matchesCriteria} * 4 + ${isPlayable} * (2 + ${isPreferred})`;
-
-  const ranked = orm
-    .select({
-      id: tracks.id,
-      isUnlimited: eq(tracks.artist, criteria.unlimitedArtistName).as('isUnlimited'),
-      priority: priority.as('priority'),
-      artistRank:
-        sql`row_number() over (partition by ${tracks.artistId} order by ${priority} desc, random())`.as(
-          'artistRank',
-        ),
-    })
-    .from(tracks)
-    .where(isVisible)
-    .as('ranked');
+  const isPreferred = sql`(${isPlayable} and (${tracks.isFavorite} or (${tracks.playCount} > 0 and ${inArray(tracks.id, topPlayedIds)})))`;
   return orm
     .select({
-      id: ranked.id,
-      matchesCriteria: sql`${ranked.priority} >= 4`.mapWith(Boolean),
-      isPreferred: sql`${ranked.priority} % 2`.mapWith(Boolean),
+      id: tracks.id,
+      artistId: tracks.artistId,
+      artist: tracks.artist,
+      matchesCriteria: matchesCriteria.mapWith(Boolean).as('matchesCriteria'),
+      isPreferred: isPreferred.mapWith(Boolean).as('isPreferred'),
     })
-    .from(ranked)
-    .where(or(lte(ranked.artistRank, criteria.maxTracksPerArtist), sql`${ranked.isUnlimited}`))
-    .orderBy(desc(ranked.priority), sql`random()`)
-    .limit(criteria.limit);
+    .from(tracks)
+    .where(and(isVisible, notInArray(tracks.artistId, excludedArtistIds)))
+    .orderBy(sql`matchesCriteria desc, isPreferred desc`, desc(isPlayable), sql`random()`)
+    .limit(limit);
 }

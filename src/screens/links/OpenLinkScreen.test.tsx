@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { createTestApp } from '../../../test/support/create-test-app';
 import {
   createAppWithSongs,
   findTrack,
@@ -32,4 +33,10 @@ test.each([
 
   expect(await screen.findByText(message)).toBeOnTheScreen();
   expect(await screen.findByText('Blue Hour')).toBeOnTheScreen();
+});
+
+test('a link before the first run opens the storage choice', async () => {
+  renderApp(await createTestApp({ settings: { storageMode: null } }), '/open/now-playing');
+
+  expect(await screen.findByText('This device only')).toBeOnTheScreen();
 });

@@ -1,25 +1,33 @@
-import { router, type Href } from 'expo-router';
+import { router } from 'expo-router';
 import { useEffect } from 'react';
 import { Screen } from '@/components/ui';
 import { useServices } from '@/hooks/useServices';
+import { getAlbumPath, getArtistPath, getPlaylistPath } from '@/navigation/routes';
 import type { LinkDestination } from '@/services/links/links.service';
 
-function getHref(destination: LinkDestination): Href | null {
-  if ('id' in destination) return `/${destination.screen}/${destination.id}`;
-  return destination.screen === 'nowPlaying' ? '/now-playing' : null;
+const PATH_FACTORIES = { album: getAlbumPath, artist: getArtistPath, playlist: getPlaylistPath };
+
+function getDestinationPath(destination: LinkDestination): string {
+  if ('id' in destination) return PATH_FACTORIES[destination.screen](destination.id);
+  return destination.screen === 'nowPlaying' ? '/now-playing' : '/';
 }
 
-/** Shows nothing itself. It leaves the library under the destination, so that Back leads there. */
+/** Shows nothing itself, and leaves the stack as soon as the link's destination is known. */
 export function OpenLinkScreen({ path }: { path: string }) {
-  const { links } = useServices();
+  const { links, settings, toasts } = useServices();
 
   useEffect(() => {
+    let message: string | undefined;
     void links.openLink(path).then((destination) => {
-      router.dismissTo('/');
-      const href = getHref(destination);
-      if (href) router.push(href);
+      if ('message' in destination) message = destination.message;
+      const isFirstRun = settings.store.getState().storageMode === null;
+      router.dismissTo(isFirstRun ? '/first-run' : getDestinationPath(destination));
     });
-  }, [links, path]);
+    // Shown on unmount, so that the toast appears once, on the destination.
+    return () => {
+      if (message) toasts.showToast({ message });
+    };
+  }, [links, path, settings, toasts]);
 
   return <Screen />;
 }

@@ -1,4 +1,6 @@
+import type { Database } from '@/database/database';
 import type { TrackCollection } from '@/database/library.types';
+import { countTracks, listTrackTitles } from '@/database/queries/track-titles.queries';
 import type { CarListLimits, CarPage } from '@/ports/car-screen';
 import type { MediaLoader } from '../hands-free/media-loader';
 import type { LibraryService } from '../library/library.types';
@@ -16,6 +18,7 @@ export interface BrowseTree {
 }
 
 export interface BrowseTreeDependencies {
+  database: Database;
   library: LibraryService;
   mediaLoader: MediaLoader;
   playlists: PlaylistsService;
@@ -24,7 +27,7 @@ export interface BrowseTreeDependencies {
 
 /** The deepest path is Browse, Artists, an artist, an album: four lists below Now Playing. */
 export function createBrowseTree(dependencies: BrowseTreeDependencies): BrowseTree {
-  const { library, mediaLoader, playlists, settings } = dependencies;
+  const { database, library, mediaLoader, playlists, settings } = dependencies;
   const { translate } = settings;
   const rows = createCarRowFactory(mediaLoader, translate);
 
@@ -36,7 +39,10 @@ export function createBrowseTree(dependencies: BrowseTreeDependencies): BrowseTr
   async function loadTrackList(collection: TrackCollection): Promise<CarList | null> {
     const title = await mediaLoader.loadCollectionName(collection);
     if (title === null) return null;
-    const { rowCount } = await library.getTrackSummary(collection);
+    const rowCount =
+      'id' in collection
+        ? (await library.getTrackSummary(collection)).rowCount
+        : await countTracks(database.orm, collection.type);
     const list: CarList = {
       id: formatCollectionId(collection),
       title,
@@ -53,8 +59,8 @@ export function createBrowseTree(dependencies: BrowseTreeDependencies): BrowseTr
     return {
       ...list,
       emptyState: createEmptyState(collection.type === 'all' ? 'noMusic' : 'noFavorites'),
-      loadTitles: async (offset, limit) =>
-        (await library.listTracks(collection, { offset, limit })).map((track) => track.title),
+      loadTitles: (offset, limit) =>
+        listTrackTitles(database.orm, collection.type, { offset, limit }),
     };
   }
 

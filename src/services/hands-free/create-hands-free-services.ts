@@ -1,5 +1,4 @@
 import type { Ports } from '@/ports';
-import type { Toasts } from '@/stores/toast.store';
 import { createCarService } from '../car/car.service';
 import type { LibraryService } from '../library/library.types';
 import { createLinksService } from '../links/links.service';
@@ -16,7 +15,6 @@ interface Dependencies extends Ports, ContentSources {
   library: LibraryService;
   playback: PlaybackService;
   playlists: PlaylistsService;
-  toasts: Toasts;
 }
 
 export function createHandsFreeServices(dependencies: Dependencies) {

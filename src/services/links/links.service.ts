@@ -1,16 +1,16 @@
-import type { Toasts } from '@/stores/toast.store';
 import type { MediaLoader } from '../hands-free/media-loader';
 import { parseMediaId } from '../hands-free/media-reference';
 import type { PlaybackService } from '../playback/playback.types';
 import type { SettingsService } from '../settings/settings.service';
 
 export type LinkDestination =
-  { screen: 'library' | 'nowPlaying' } | { screen: 'album' | 'artist' | 'playlist'; id: string };
+  | { screen: 'library' | 'nowPlaying'; message?: string }
+  | { screen: 'album' | 'artist' | 'playlist'; id: string };
 
 export interface LinksService {
   /**
    * Handles the part of a link after `clarino://open/`, and returns the screen to show. A song
-   * starts playing. An unknown or stale link shows a message and leads to the library.
+   * starts playing. An unknown or stale link leads to the library, with a message.
    */
   openLink(path: string): Promise<LinkDestination>;
 }
@@ -19,18 +19,15 @@ interface Dependencies {
   mediaLoader: MediaLoader;
   playback: PlaybackService;
   settings: SettingsService;
-  toasts: Toasts;
 }
 
 export function createLinksService({
   mediaLoader,
   playback,
   settings,
-  toasts,
 }: Dependencies): LinksService {
   function rejectLink(reason: 'unknownLink' | 'itemGone' | 'failed'): LinkDestination {
-    toasts.showToast({ message: settings.translate(`handsFree.${reason}`) });
-    return { screen: 'library' };
+    return { screen: 'library', message: settings.translate(`handsFree.${reason}`) };
   }
 
   async function followLink(path: string): Promise<LinkDestination> {

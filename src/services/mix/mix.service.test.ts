@@ -132,3 +132,16 @@ test('keeps the summary of a large library within the context of the model', () 
 
   expect(instructions.length).toBeLessThan(3000);
 });
+
+test('reaches the other artists when one artist has hundreds of favorites', async () => {
+  const prolificSongs = createSongs(210, 1).map((song) => ({ ...song, artist: 'Prolific' }));
+  const app = await createAppWithSongs([...prolificSongs, ...createSongs(20, 20)]);
+  const { library } = app.services;
+  for (const id of await library.listTrackIds({ type: 'all' }, { search: 'prolific' })) {
+    await library.setFavorite(id, true);
+  }
+
+  const { tracks } = await createMix(app);
+
+  expect([tracks.length, getMaxCountPerArtist(tracks)]).toEqual([20, 3]);
+});

@@ -1,24 +1,18 @@
 import type { Database } from '@/database/database';
-import {
-  listArtistStatistics,
-  listGenreStatistics,
-  listMixCandidates,
-  type MixCriteria,
-} from '@/database/queries/mix.queries';
+import { listArtistStatistics, listGenreStatistics } from '@/database/queries/mix.queries';
 import type { BackgroundTimer } from '@/ports/background-timer';
 import type { MixModel, MixModelInput } from '@/ports/mix-model';
-import { UNKNOWN_ARTIST } from '../library/placeholder-names';
 import type { PlaybackService } from '../playback/playback.types';
 import { shuffleInPlace } from '../playback/queue/queue-shuffle';
 import type { SettingsService } from '../settings/settings.service';
 import { splitWords } from '../voice/name-similarity';
 import { createModelInput, resolveModelOutput } from './model-exchange';
+import { sampleTracks } from './sample-tracks';
 
 /** Siri allows about 10 s for the whole request, including the launch. */
 export const MODEL_TIMEOUT_MS = 5000;
 
 const MIN_TRACK_COUNT = 20;
-const MAX_TRACK_COUNT = 50;
 const MAX_HEURISTIC_TRACKS_PER_ARTIST = 3;
 /** The model may choose few artists on purpose, as for "a Miles Davis and Coltrane mix". */
 const MAX_MODEL_TRACKS_PER_ARTIST = 10;
@@ -51,14 +45,6 @@ export function createMixService({
   playback,
   settings,
 }: Dependencies): MixService {
-  function listCandidates(criteria: Omit<MixCriteria, 'unlimitedArtistName' | 'limit'>) {
-    return listMixCandidates(orm, {
-      ...criteria,
-      unlimitedArtistName: UNKNOWN_ARTIST,
-      limit: MAX_TRACK_COUNT,
-    });
-  }
-
   function generateWithTimeout(input: MixModelInput): Promise<unknown> {
     return new Promise((resolve, reject) => {
       const cancelTimer = backgroundTimer.startTimer(MODEL_TIMEOUT_MS, () =>
@@ -76,10 +62,8 @@ export function createMixService({
     };
     if (summary.artists.length === 0) return [];
     const output = await generateWithTimeout(createModelInput(summary, prompt));
-    const candidates = await listCandidates({
-      ...resolveModelOutput(summary, output),
-      maxTracksPerArtist: MAX_MODEL_TRACKS_PER_ARTIST,
-    });
+    const criteria = resolveModelOutput(summary, output);
+    const candidates = await sampleTracks(orm, criteria, MAX_MODEL_TRACKS_PER_ARTIST);
     return candidates.filter(({ matchesCriteria }) => matchesCriteria).map(({ id }) => id);
   }
 
@@ -94,11 +78,8 @@ export function createMixService({
   /** Takes favorites and top-played tracks, or a genre that the prompt names, and fills up. */
   async function selectWithHeuristic(prompt: string): Promise<string[]> {
     const genres = await findNamedGenres(prompt);
-    const candidates = await listCandidates({
-      artistIds: [],
-      genres,
-      maxTracksPerArtist: MAX_HEURISTIC_TRACKS_PER_ARTIST,
-    });
+    const criteria = { artistIds: [], genres };
+    const candidates = await sampleTracks(orm, criteria, MAX_HEURISTIC_TRACKS_PER_ARTIST);
     const suitableCount = candidates.filter((candidate) =>
       genres.length > 0 ? candidate.matchesCriteria : candidate.isPreferred,
     ).length;

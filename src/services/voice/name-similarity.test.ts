@@ -6,7 +6,6 @@ const compareNames = (first: string, second: string) =>
 
 test.each([
   ['Émilie', 'emilie'],
-  ['The Kinks', 'kinks'],
   ['R.E.M.', 'rem'],
   ['L.A. Woman', 'L A woman'],
   ['Earth, Wind & Fire', 'earth wind and fire'],
@@ -19,8 +18,11 @@ test.each([
   expect(compareNames(storedName, spokenName)).toBe(1);
 });
 
-test('a transcription error scores below the exact name and above zero', () => {
-  const similarity = compareNames('Nina Simone', 'Neena Simone');
+test.each([
+  ['Nina Simone', 'Neena Simone'],
+  ['The Kinks', 'Kinks'],
+])('"%s" matches "%s", but below the exact name', (storedName, spokenName) => {
+  const similarity = compareNames(storedName, spokenName);
   expect(similarity).toBeGreaterThan(0.8);
   expect(similarity).toBeLessThan(1);
 });

@@ -7,8 +7,10 @@ export interface NameKey {
   spelling: string;
   sound: string;
   numbers: string;
+  startsWithArticle: boolean;
 }
 
+const DIFFERENT_ARTICLE_SIMILARITY = 0.99;
 const SAME_SOUND_SIMILARITY = 0.95;
 const SIMILARITY_LOSS_PER_EDIT = 0.06;
 
@@ -65,6 +67,7 @@ export function createNameKey(name: string): NameKey {
     spelling: text.replace(/ /g, ''),
     sound: SOUND_RULES.reduce((sound, [pattern, next]) => sound.replace(pattern, next), text),
     numbers: text.replace(/\D+/g, ''),
+    startsWithArticle: LEADING_ARTICLES.has(allWords[0] ?? ''),
   };
 }
 
@@ -74,9 +77,12 @@ function getAllowedEditCount(soundLength: number): number {
   return soundLength < 14 ? 1 : 2;
 }
 
-/** Returns 1 for equal names, slightly less for a transcription error, and 0 for different names. */
+/** Returns 1 for equal names, slightly less for a small difference, and 0 for different names. */
 export function computeSimilarity(first: NameKey, second: NameKey): number {
-  if (first.spelling === second.spelling) return first.spelling === '' ? 0 : 1;
+  if (first.spelling === '' || second.spelling === '') return 0;
+  if (first.spelling === second.spelling) {
+    return first.startsWithArticle === second.startsWithArticle ? 1 : DIFFERENT_ARTICLE_SIMILARITY;
+  }
   if (first.numbers !== second.numbers) return 0;
   const allowedEditCount = getAllowedEditCount(Math.max(first.sound.length, second.sound.length));
   if (Math.abs(first.sound.length - second.sound.length) > allowedEditCount) return 0;

@@ -80,8 +80,12 @@ function parsePhrase(rawText: string): ParsedCommand {
   const shuffle = SHUFFLE_VERB.test(text) || SHUFFLE_SUFFIX.test(text);
   const verb = SHUFFLE_VERB.test(text) ? SHUFFLE_VERB : PLAY_VERB;
   const name = text.replace(verb, '').replace(SHUFFLE_SUFFIX, '');
-  // The removed words may be part of a title, as in "Play That Funky Music".
-  const alternativeTexts = new Set([fullText, fullText.replace(verb, '')]);
+  // The removed words may be part of a title, as in "Play That Funky Music" or "Me and You".
+  const alternativeTexts = new Set([
+    fullText,
+    fullText.replace(verb, ''),
+    text.replace(/^play /i, ''),
+  ]);
   alternativeTexts.delete(name);
   return parseQuery({ text: name }, shuffle, [...alternativeTexts]);
 }

@@ -20,6 +20,8 @@ export function createSearchFragments(text: string): string[] {
 
   const numbers = convertNumberWords(spokenWords).filter((word) => /^\d+$/.test(word));
   const fragments = new Set([
+    // Ranks the exact name above the many that contain the same short words.
+    createSearchText(text),
     ...spokenWords.flatMap(splitWord),
     ...numbers,
     ...numbers.flatMap(listNumberSpellings),

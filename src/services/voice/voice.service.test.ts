@@ -89,6 +89,19 @@ test('finds a short title among many songs that contain it', async () => {
   expect((await sayPhrase(app, 'Play Song')).media?.artistName).toBe('Zed');
 });
 
+test('finds a title of short words among many songs that contain those words', async () => {
+  const similarSongs = createSongs(40, 4).map((song) => ({ ...song, title: 'Bee', album: 'Rain' }));
+  const app = await createAppWithSongs([...similarSongs, { title: 'Be In' }]);
+
+  expect((await sayPhrase(app, 'Play Be In')).media?.title).toBe('Be In');
+});
+
+test('keeps a leading "me" that belongs to the title', async () => {
+  const app = await createAppWithSongs([{ title: 'Me and My Shadow' }]);
+
+  expect((await sayPhrase(app, 'Play me and my shadow')).media?.title).toBe('Me and My Shadow');
+});
+
 test('prefers the favorite of two songs with one title', async () => {
   const app = await createAppWithSongs([
     { title: 'Rain', artist: 'First' },

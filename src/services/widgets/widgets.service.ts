@@ -95,9 +95,6 @@ export function createWidgetsService(dependencies: Dependencies): StartableServi
         serveRequests(homeWidgets, handleRequest, () => ({ isHandled: false })),
       ];
     },
-    async dispose() {
-      subscriptions.forEach((unsubscribe) => unsubscribe());
-      await refreshState();
-    },
+    dispose: () => subscriptions.forEach((unsubscribe) => unsubscribe()),
   };
 }
