@@ -149,4 +149,8 @@ const equalizerScenes: Scene[] = [
   },
 ];
 
-export const scenes: Scene[] = equalizerScenes.map((scene) => ({ ...scene, path: '/equalizer' }));
+export const scenes: Scene[] = equalizerScenes.map((scene) => ({
+  ...scene,
+  path: '/equalizer',
+  dataPreset: 'emptyLibrary',
+}));

@@ -117,7 +117,7 @@ export const GainFader = memo(function GainFader({ band, bandIndex, isAudible }:
 const styles = StyleSheet.create({
   column: { flex: 1 },
   caption: { height: sizes.touchTarget, alignItems: 'center', justifyContent: 'center' },
-  label: { letterSpacing: -0.6 },
+  label: { fontSize: 10, letterSpacing: -0.3 },
   narrowLabel: { fontSize: 9, letterSpacing: -0.5 },
   // The padding holds the thumb's touch target at both ends, and overlaps the labels.
   fader: {

@@ -14,6 +14,8 @@ import { ValuePromptSheet } from './ValuePromptSheet';
 
 /** Above this font scale, the slider moves to a line of its own. */
 const MAX_INLINE_FONT_SCALE = 1.15;
+/** Covers the single precision of a native slider. */
+const ECHO_TOLERANCE = 1e-6;
 
 interface ParameterRowProps {
   parameter: EqualizerParameter;
@@ -37,24 +39,25 @@ export function ParameterRow({
   const name = translator.translate(`equalizer.parameters.${parameter}`);
   const valueText = formatParameter(parameter, value, translator);
   const isLogarithmic = parameter === 'freqHz' || parameter === 'q';
-  const sliderValue = isLogarithmic ? convertToLogFraction(value, range) : value;
+  const span = range.max - range.min;
+  const fraction = isLogarithmic ? convertToLogFraction(value, range) : (value - range.min) / span;
 
-  function handleSliderChange(nextSliderValue: number): void {
+  function handleSliderChange(nextFraction: number): void {
     // A slider can echo the value that it was given, which must not round a typed or imported one.
-    if (nextSliderValue === sliderValue) return;
+    if (Math.abs(nextFraction - fraction) < ECHO_TOLERANCE) return;
     const nextValue = isLogarithmic
-      ? convertFromLogFraction(nextSliderValue, range)
-      : nextSliderValue;
+      ? convertFromLogFraction(nextFraction, range)
+      : range.min + nextFraction * span;
     onChange(snapParameter(parameter, nextValue, range));
   }
 
   const slider = (
     <Slider
       label={name}
-      value={sliderValue}
+      value={fraction}
       valueText={valueText}
-      minimumValue={isLogarithmic ? 0 : range.min}
-      maximumValue={isLogarithmic ? 1 : range.max}
+      minimumValue={0}
+      maximumValue={1}
       onChange={handleSliderChange}
       style={!isStacked && styles.expanded}
     />
