@@ -22,7 +22,7 @@ function Player({ track }: { track: Track }) {
   const insets = useSafeAreaInsets();
   const isCompact = useIsCompactPlayer();
   const margin = isCompact ? spacing.page : spacing.xl;
-  const gap = isCompact ? spacing.md : spacing.xl;
+  const gap = isCompact ? spacing.md : spacing.page;
 
   return (
     <>
@@ -30,19 +30,20 @@ function Player({ track }: { track: Track }) {
       <View
         style={[
           styles.player,
-          { gap, paddingHorizontal: margin, paddingBottom: insets.bottom + spacing.md },
+          { paddingHorizontal: margin, paddingBottom: insets.bottom + spacing.md },
         ]}
       >
         <NowPlayingHeader track={track} />
-        <NowPlayingCover track={track} maxSize={width - 2 * margin} />
-        <View style={[styles.controls, { gap: gap / 2 }]}>
-          <View>
-            <NowPlayingTitle track={track} />
-            {/* The key ends a drag that began on the previous song. */}
-            <SeekBar key={track.id}>
-              <FormatBadge track={track} />
-            </SeekBar>
-          </View>
+        {/* This part absorbs a taller title, so the controls stay under the thumb during skips. */}
+        <View style={[styles.song, { gap, paddingTop: gap }]}>
+          <NowPlayingCover track={track} maxSize={width - 2 * margin} />
+          <NowPlayingTitle track={track} />
+        </View>
+        {/* The key ends a drag that began on the previous song. */}
+        <SeekBar key={track.id}>
+          <FormatBadge track={track} />
+        </SeekBar>
+        <View style={{ gap }}>
           <TransportControls />
           <NowPlayingShortcuts />
         </View>
@@ -73,5 +74,5 @@ export function NowPlayingScreen() {
 
 const styles = StyleSheet.create({
   player: { flex: 1, paddingTop: spacing.sm },
-  controls: { flexGrow: 1, justifyContent: 'space-between' },
+  song: { flex: 1, justifyContent: 'space-between' },
 });

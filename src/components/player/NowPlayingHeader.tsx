@@ -30,7 +30,7 @@ export function NowPlayingHeader({ track }: { track: Track }) {
     <View style={styles.header}>
       <IconButton icon="chevron-down" label={translate('common.close')} onPress={closeScreen} />
       <View accessible role="heading" style={styles.origin}>
-        <Text {...LINE_PROPS} variant="overline" color="textSecondary">
+        <Text {...LINE_PROPS} variant="overline">
           {translate(`player.playingFrom.${origin}`)}
         </Text>
         <Text {...LINE_PROPS} variant="label">

@@ -26,7 +26,10 @@ function ProgressLine() {
 
 function CurrentTrackButton({ track }: { track: Track }) {
   const { translate } = useTranslation();
-  const caption = usePlaybackCaption(localizeName(track.artist, translate));
+  const caption = usePlaybackCaption() ?? {
+    text: localizeName(track.artist, translate),
+    color: 'textSecondary',
+  };
 
   return (
     <Touchable

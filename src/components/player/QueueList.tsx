@@ -48,7 +48,7 @@ function renderRow(row: QueueRow) {
   return row.type === 'label' ? (
     <SourceLabel source={row.source} />
   ) : (
-    <TrackSummary track={row.track} hasDuration={false} />
+    <TrackSummary track={row.track} isCurrent={false} hasDuration={false} />
   );
 }
 

@@ -72,7 +72,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     height: sizes.touchTarget,
-    marginTop: -spacing.lg,
+    marginTop: -spacing.md,
     pointerEvents: 'box-none',
   },
   time: { flex: 1, pointerEvents: 'none' },

@@ -2,8 +2,8 @@ import { usePlayback } from '@/hooks/usePlayback';
 import { useTranslation } from '@/hooks/useTranslation';
 import type { ColorName } from '@/theme';
 
-/** Returns the line under the song's title: `credits`, unless an error or a download takes its place. */
-export function usePlaybackCaption(credits: string): { text: string; color: ColorName } {
+/** Returns the error or download notice that replaces the artist's name, if there is one. */
+export function usePlaybackCaption(): { text: string; color: ColorName } | null {
   const { translate } = useTranslation();
   const errorCode = usePlayback((state) => state.errorCode);
   const isDownloading = usePlayback(
@@ -12,5 +12,5 @@ export function usePlaybackCaption(credits: string): { text: string; color: Colo
 
   if (errorCode !== null) return { text: translate(`player.errors.${errorCode}`), color: 'error' };
   if (isDownloading) return { text: translate('player.downloading'), color: 'cyan' };
-  return { text: credits, color: 'textSecondary' };
+  return null;
 }

@@ -14,8 +14,18 @@ export interface PositionRange {
 /** Reads share the connection, so a long insert is split to let them run in between. */
 const INSERT_BATCH_ROW_COUNT = 2000;
 
-export function selectQueueRows(orm: Orm): Promise<QueueRow[]> {
-  return orm.select().from(queueItems).orderBy(queueItems.position);
+/** Maps the rows itself: it runs at launch, and Drizzle's mapping of 30,000 rows takes 200 ms. */
+export async function selectQueueRows(orm: Orm): Promise<QueueRow[]> {
+  const rows = await orm.values<[number, number, string, QueueRow['source'], number]>(
+    sql`select position, id, trackId, source, unshuffledIndex from ${queueItems} order by position`,
+  );
+  return rows.map(([position, id, trackId, source, unshuffledIndex]) => ({
+    position,
+    id,
+    trackId,
+    source,
+    unshuffledIndex,
+  }));
 }
 
 /** Replaces the rows in `range` with `rows`, except those whose track no longer exists. */

@@ -35,8 +35,7 @@ export const sound = defineStrings({
       noVolumeControlMessage:
         'Without a volume control, DoP could harm your hearing or your headphones. DSD keeps playing as high-resolution PCM.',
       testTitle: 'Try a quiet tone',
-      testMessage:
-        'Turn the DAC’s volume low and take off your headphones, then play the test. The music pauses for it.',
+      testMessage: 'Turn the DAC’s volume well down, then play the test. The music pauses for it.',
       playTest: 'Play the test',
       playingTest: 'Playing…',
       resultTitle: 'What did you hear?',
@@ -55,7 +54,7 @@ export const sound = defineStrings({
     },
     path: {
       title: 'Signal path',
-      subtitle: 'Everything that happens between the file and your ears.',
+      subtitle: 'Every step between the file and your ears.',
       open: '%{badge}. Show the signal path',
       notLoaded: 'Press play to see the rest of the path.',
       verdicts: {
@@ -76,6 +75,7 @@ export const sound = defineStrings({
       fallbackReasons: {
         notSelected: 'PCM is selected in Settings',
         compressedSource: 'DST files can’t play as DoP',
+        notStereo: 'DoP needs a stereo file',
         routeNotUsb: 'DoP needs a USB DAC',
         rateUnsupported: 'this output can’t carry DoP at this rate',
         notConfirmed: 'DoP isn’t set up for this DAC',
@@ -133,7 +133,7 @@ export const sound = defineStrings({
         'Sans réglage de volume, le DoP pourrait abîmer votre audition ou votre casque. Le DSD reste lu en PCM haute résolution.',
       testTitle: 'Essai à faible niveau',
       testMessage:
-        'Baissez le volume du DAC et retirez votre casque, puis lancez le test. La musique se met en pause.',
+        'Baissez nettement le volume du DAC, puis lancez le test. La musique se met en pause.',
       playTest: 'Lancer le test',
       playingTest: 'Lecture…',
       resultTitle: 'Qu’avez-vous entendu ?',
@@ -152,7 +152,7 @@ export const sound = defineStrings({
     },
     path: {
       title: 'Trajet du signal',
-      subtitle: 'Tout ce qui se passe entre le fichier et vos oreilles.',
+      subtitle: 'Chaque étape, du fichier à vos oreilles.',
       open: '%{badge}. Afficher le trajet du signal',
       notLoaded: 'Lancez la lecture pour voir la suite du trajet.',
       verdicts: {
@@ -173,6 +173,7 @@ export const sound = defineStrings({
       fallbackReasons: {
         notSelected: 'PCM est choisi dans les réglages',
         compressedSource: 'les fichiers DST ne passent pas en DoP',
+        notStereo: 'le DoP exige un fichier stéréo',
         routeNotUsb: 'le DoP exige un DAC USB',
         rateUnsupported: 'cette sortie refuse le DoP à cette fréquence',
         notConfirmed: 'le DoP n’est pas configuré pour ce DAC',

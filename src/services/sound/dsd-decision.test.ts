@@ -1,7 +1,7 @@
 import { decideDsdOutput } from './dsd-decision';
 
 const SETTINGS = { dsdOutput: 'dop', dopConfirmedRouteIds: ['dac'] };
-const DSD64 = { codec: 'dsd', dsdRate: 2_822_400 };
+const DSD64 = { codec: 'dsd', dsdRate: 2_822_400, channelCount: 2 };
 const DAC_UP_TO_DSD128 = {
   getRoute: async () => ({ id: 'dac', kind: 'usb' }),
   canCarryDop: async (carrierSampleRate) => carrierSampleRate <= 352_800,
@@ -12,7 +12,10 @@ test.each([
   [{ codec: 'dsd', dsdRate: 5_644_800 }, 'dop'],
   [{ codec: 'dsd', dsdRate: 11_289_600 }, 'rateUnsupported'],
   [{ codec: 'dst', dsdRate: 2_822_400 }, 'compressedSource'],
-])('decides %j as %s', async (track, expected) => {
+  [{ channelCount: 6 }, 'notStereo'],
+])('decides %j as %s', async (overrides, expected) => {
+  const track = { ...DSD64, ...overrides };
+
   expect(await decideDsdOutput(track, SETTINGS, DAC_UP_TO_DSD128)).toBe(expected);
 });
 

@@ -3,7 +3,12 @@ import type { AudioRouteMonitor } from '@/ports/audio-route';
 import type { Settings } from '../settings/settings.schema';
 
 export type DopFallbackReason =
-  'notSelected' | 'compressedSource' | 'routeNotUsb' | 'rateUnsupported' | 'notConfirmed';
+  | 'notSelected'
+  | 'compressedSource'
+  | 'notStereo'
+  | 'routeNotUsb'
+  | 'rateUnsupported'
+  | 'notConfirmed';
 
 /** `dop`, or the reason for converting to PCM. */
 export type DsdDecision = 'dop' | DopFallbackReason;
@@ -22,13 +27,15 @@ export function getDopCarrierRate(dsdRate: number): number {
  * that device. Returns `null` for a track that is not DSD.
  */
 export async function decideDsdOutput(
-  { codec, dsdRate }: Pick<Track, 'codec' | 'dsdRate'>,
+  { codec, dsdRate, channelCount }: Pick<Track, 'codec' | 'dsdRate' | 'channelCount'>,
   settings: DsdSettings,
   audioRouteMonitor: Pick<AudioRouteMonitor, 'getRoute' | 'canCarryDop'>,
 ): Promise<DsdDecision | null> {
   if (dsdRate === null) return null;
   if (settings.dsdOutput !== 'dop') return 'notSelected';
   if (codec === 'dst') return 'compressedSource';
+  // Both phones open a stereo stream, and DoP cannot pass through a channel mix.
+  if (channelCount !== 2) return 'notStereo';
 
   try {
     const route = await audioRouteMonitor.getRoute();
