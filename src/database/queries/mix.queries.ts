@@ -30,6 +30,10 @@ export interface MixCandidate {
 
 const TOP_PLAYED_COUNT = 50;
 
+// The unary plus makes SQLite scan the table, which is faster than visiting every row in the order
+// of the partial index.
+const isVisibleByScan = sql`+(${isVisible})`;
+
 const totalPlayCount = sql<number>`sum(${tracks.playCount})`;
 const popularityOrder = [desc(sql`sum(${tracks.playCount} + ${tracks.isFavorite})`), desc(count())];
 
@@ -38,7 +42,7 @@ export function listGenreStatistics(orm: Orm): Promise<GenreStatistics[]> {
   return orm
     .select({ name: sql<string>`${tracks.genre}`, playCount: totalPlayCount })
     .from(tracks)
-    .where(and(isVisible, isNotNull(tracks.genre)))
+    .where(and(isVisibleByScan, isNotNull(tracks.genre)))
     .groupBy(tracks.genre)
     .orderBy(...popularityOrder);
 }
@@ -52,7 +56,7 @@ export function listArtistStatistics(orm: Orm, limit: number): Promise<ArtistSta
       playCount: totalPlayCount.as('playCount'),
     })
     .from(tracks)
-    .where(isVisible)
+    .where(isVisibleByScan)
     .groupBy(tracks.artistId)
     .orderBy(...popularityOrder)
     .limit(limit)
@@ -77,7 +81,7 @@ export function listMixCandidates(
   const topPlayedIds = orm
     .select({ id: tracks.id })
     .from(tracks)
-    .where(and(isVisible, gt(tracks.playCount, 0)))
+    .where(and(isVisibleByScan, gt(tracks.playCount, 0)))
     .orderBy(desc(tracks.playCount))
     .limit(TOP_PLAYED_COUNT);
   const matchesCriteria = sql`ifnull(${inArray(tracks.artistId, artistIds)} or ${inArray(tracks.genre, genres)}, 0)`;
@@ -92,7 +96,7 @@ export function listMixCandidates(
       isPreferred: isPreferred.mapWith(Boolean).as('isPreferred'),
     })
     .from(tracks)
-    .where(and(isVisible, notInArray(tracks.artistId, excludedArtistIds)))
+    .where(and(isVisibleByScan, notInArray(tracks.artistId, excludedArtistIds)))
     .orderBy(sql`matchesCriteria desc, isPreferred desc`, desc(isPlayable), sql`random()`)
     .limit(limit);
 }
