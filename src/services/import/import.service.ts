@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
+import { groupItems } from '@/lib/batches';
 import type { FilePicker } from '@/ports/file-picker';
 import type { DirectoryEntry, FileEntry } from '@/ports/file-storage';
-import { groupItems } from '@/lib/batches';
 import { collectSources } from './collect-sources';
 import { importFiles, type ImportDependencies } from './import-files';
 import type { ImportResult, ImportService, ImportState } from './import.types';

@@ -1,8 +1,9 @@
 import { mapConcurrently } from '@/lib/batches';
+import { createTaskQueue } from '@/lib/task-queue';
+import { createTimeSlicer } from '@/lib/time-slicing';
 import type { Device } from '@/ports/device';
 import type { FileStorage } from '@/ports/file-storage';
 import type { MediaProbe } from '@/ports/media-probe';
-import { createTimeSlicer } from '@/lib/time-slicing';
 import type { ExtractArtwork } from '../library/artwork-store';
 import { interpretTags } from '../tags/interpret-tags';
 import { readTrackMetadata } from '../tags/read-track-metadata';
@@ -58,6 +59,8 @@ export async function readFiles(
 ): Promise<ReadResult[]> {
   const readCover = createCoverReader(extractArtwork);
   const yieldIfDue = createTimeSlicer();
+  // One parse at a time, or the buffers of several large pictures would be assembled in one task.
+  const enqueueParse = createTaskQueue();
 
   async function readArtwork(file: AudioFile): Promise<Artwork> {
     const artworkPath = await extractArtwork(file.path);
@@ -66,7 +69,7 @@ export async function readFiles(
 
   async function readContent(file: AudioFile): Promise<FileContent | null> {
     const [{ tags, properties, errorCode }, artwork] = await Promise.all([
-      readTrackMetadata(dependencies, file),
+      readTrackMetadata(dependencies, file, enqueueParse),
       readArtwork(file).catch(() => null),
     ]);
     if (errorCode === 'fileNotFound') return null;

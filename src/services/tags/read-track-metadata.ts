@@ -1,3 +1,4 @@
+import type { EnqueueTask } from '@/lib/task-queue';
 import type { FileStorage } from '@/ports/file-storage';
 import type { AudioErrorCode, AudioProperties, MediaProbe } from '@/ports/media-probe';
 import { interpretTags, type TrackTags } from './interpret-tags';
@@ -19,9 +20,10 @@ interface Dependencies {
 export async function readTrackMetadata(
   { fileStorage, mediaProbe }: Dependencies,
   { path, sizeBytes }: { path: string; sizeBytes: number },
+  enqueueParse: EnqueueTask = (task) => task(),
 ): Promise<TrackMetadata> {
   const [tagSets, probe] = await Promise.all([
-    parseTags(fileStorage, path, sizeBytes).catch(() => []),
+    enqueueParse(() => parseTags(fileStorage, path, sizeBytes)).catch(() => []),
     mediaProbe.probeFile(path),
   ]);
   if (!probe.isReadable) {
