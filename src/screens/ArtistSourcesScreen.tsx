@@ -22,7 +22,11 @@ export function ArtistSourcesScreen() {
 
   return (
     <Screen>
-      <ScreenHeader title={translate('artistInfo.sources.title')} onClose={closeScreen} />
+      <ScreenHeader
+        title={translate('artistInfo.sources.title')}
+        closeIcon="chevron-back"
+        onClose={closeScreen}
+      />
       {query.isError && (
         <ErrorState
           message={translate('artistInfo.sources.loadFailed')}
