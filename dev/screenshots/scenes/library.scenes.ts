@@ -26,13 +26,13 @@ export const scenes: Scene[] = [
   { name: 'songs-empty', dataPreset: 'emptyLibrary' },
   {
     name: 'songs-loading',
-    beforeStart({ services }) {
+    beforeStart: ({ services }) => {
       services.library.getTrackSummary = () => new Promise(() => {});
     },
   },
   {
     name: 'songs-error',
-    beforeStart({ services }) {
+    beforeStart: ({ services }) => {
       services.library.getTrackSummary = () => Promise.reject(new Error('Simulated read failure'));
     },
   },
@@ -83,7 +83,7 @@ export const scenes: Scene[] = [
   {
     name: 'albums-loading',
     path: '/albums',
-    beforeStart({ services }) {
+    beforeStart: ({ services }) => {
       services.library.getAlbumSummary = () => new Promise(() => {});
     },
   },
@@ -114,7 +114,7 @@ export const scenes: Scene[] = [
   {
     name: 'album-loading',
     path: '/album/pending',
-    beforeStart({ services }) {
+    beforeStart: ({ services }) => {
       services.library.getAlbum = () => new Promise(() => {});
     },
   },

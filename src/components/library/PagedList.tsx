@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { SkeletonRow } from '@/components/ui';
 import { useScrollToTopOnTabPress } from '@/navigation/useScrollToTopOnTabPress';
 import { IndexStrip } from './IndexStrip';
+import { useJumpToIndex } from './useJumpToIndex';
 import { usePagedRow, type PagedListData } from './usePagedList';
 
 const MIN_INDEXED_ROW_COUNT = 8;
@@ -13,7 +14,7 @@ interface PagedRowProps<Row> {
   index: number;
   renderRow: (row: Row, index: number) => ReactElement;
   /** Shown while a row loads. It must have the height of a row. */
-  placeholder?: ReactElement;
+  placeholder?: ReactElement | undefined;
 }
 
 function PagedRow<Row>({ list, index, renderRow, placeholder }: PagedRowProps<Row>) {
@@ -45,6 +46,7 @@ export function PagedList<Row>({
   const { rowCount, sections } = list.summary;
   const indices = useMemo(() => Array.from({ length: rowCount }, (_, index) => index), [rowCount]);
 
+  const jumpToIndex = useJumpToIndex(listRef);
   useScrollToTopOnTabPress(listRef);
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
@@ -57,12 +59,7 @@ export function PagedList<Row>({
         ref={listRef}
         data={indices}
         renderItem={({ index }) => (
-          <PagedRow
-            list={list}
-            index={index}
-            renderRow={renderRow}
-            {...(placeholder && { placeholder })}
-          />
+          <PagedRow list={list} index={index} renderRow={renderRow} placeholder={placeholder} />
         )}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
@@ -74,11 +71,7 @@ export function PagedList<Row>({
         }}
       />
       {hasIndexStrip && rowCount >= MIN_INDEXED_ROW_COUNT && (
-        <IndexStrip
-          sections={sections}
-          bottomOffset={bottomPadding}
-          onSelect={(index) => void listRef.current?.scrollToIndex({ index, animated: false })}
-        />
+        <IndexStrip sections={sections} bottomOffset={bottomPadding} onSelect={jumpToIndex} />
       )}
     </View>
   );

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Artwork, Badge, LevelBars, Text } from '@/components/ui';
 import type { Track } from '@/database/library.types';
@@ -23,8 +24,8 @@ interface TrackSummaryProps {
   subtitleField?: 'artist' | 'album';
 }
 
-/** The content of a track's row. */
-export function TrackSummary({
+/** The content of a track's row. It is memoized because each search keystroke renders the list. */
+export const TrackSummary = memo(function TrackSummary({
   track,
   hasDuration = true,
   subtitleField = 'artist',
@@ -61,7 +62,7 @@ export function TrackSummary({
       <TrackDuration track={track} isUnavailable={isUnavailable} hasDuration={hasDuration} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   summary: {

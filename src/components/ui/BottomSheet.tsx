@@ -1,4 +1,5 @@
 import { use, useId, useLayoutEffect } from 'react';
+import { Keyboard } from 'react-native';
 import { SheetStoreContext, type SheetContent } from './sheet-store';
 
 export interface BottomSheetProps extends SheetContent {
@@ -17,6 +18,13 @@ export function BottomSheet({ isVisible, ...content }: BottomSheetProps) {
     else hideSheet(ownerId);
   });
   useLayoutEffect(() => () => hideSheet(ownerId), [hideSheet, ownerId]);
+
+  // This runs before the host mounts the content, so a field with `autoFocus` keeps its keyboard.
+  useLayoutEffect(() => {
+    if (!isVisible) return undefined;
+    Keyboard.dismiss();
+    return () => Keyboard.dismiss();
+  }, [isVisible]);
 
   return null;
 }

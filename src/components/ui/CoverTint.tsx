@@ -1,11 +1,12 @@
 import { Image } from 'expo-image';
-import { StyleSheet, View, type DimensionValue } from 'react-native';
+import { Platform, StyleSheet, View, type DimensionValue } from 'react-native';
 import { useArtworkUri } from '@/hooks/useArtworkUri';
 import { colors, motion } from '@/theme';
 import { getPlaceholderColors } from '@/theme/placeholder-colors';
 import { BackgroundFade } from './gradients';
 
-const BLUR_RADIUS = 5;
+/** expo-image halves the radius on iOS, and applies it to a quarter-size bitmap on Android. */
+const BLUR_RADIUS = Platform.select({ ios: 30, android: 9, default: 5 });
 /** Dark enough that the icons and text over a white cover stay legible. */
 const FADE_OPACITIES = [0.42, 0.66, 0.86, 1];
 

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useTranslation } from '@/hooks/useTranslation';
 import { colors, radii, sizes, spacing } from '@/theme';
@@ -30,6 +30,7 @@ export function ReorderableRow({
   children,
 }: ReorderableRowProps) {
   const { translate } = useTranslation();
+  const [isSwiping, setIsSwiping] = useState(false);
   const actions = [
     { name: 'moveUp', label: translate('ui.moveUp'), runAction: onMoveUp },
     { name: 'moveDown', label: translate('ui.moveDown'), runAction: onMoveDown },
@@ -38,12 +39,13 @@ export function ReorderableRow({
   ].filter((action) => action.runAction);
 
   return (
-    <SwipeToRemove onRemove={onRemove}>
+    <SwipeToRemove onSwipingChange={setIsSwiping} onRemove={onRemove}>
       {isDragging && <View style={styles.dragBackground} />}
       <View style={styles.row}>
         <Touchable
           feedback="highlight"
           aria-label={label}
+          disabled={isSwiping}
           accessibilityActions={actions.map((action) => ({
             name: action.name,
             label: action.label,

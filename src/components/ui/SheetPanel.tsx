@@ -1,12 +1,5 @@
-import { useCallback, useEffect, useState } from 'react';
-import {
-  Keyboard,
-  KeyboardAvoidingView,
-  Pressable,
-  ScrollView,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { useCallback, useState } from 'react';
+import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -59,9 +52,6 @@ export function SheetPanel({ entry, isActive, onExited }: SheetPanelProps) {
   });
 
   useBackButton(isActive, onClose);
-  useEffect(() => {
-    if (!isOpen) Keyboard.dismiss();
-  }, [isOpen]);
 
   return (
     <View

@@ -31,15 +31,18 @@ interface SliderProps {
 
 export function Slider({
   label,
+  value,
+  minimumValue,
+  maximumValue,
+  step = 0,
   valueText,
   onChange,
+  onSlidingStart,
+  onSlidingComplete,
   color = 'cyan',
   isDisabled = false,
   style,
-  ...sliderProps
 }: SliderProps) {
-  const { value, minimumValue, maximumValue, step, onSlidingComplete } = sliderProps;
-
   function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {
     if (isDisabled) return;
     const minimumDistance = (maximumValue - minimumValue) * ACCESSIBILITY_STEP_FRACTION;
@@ -66,8 +69,13 @@ export function Slider({
     >
       <View aria-hidden>
         <NativeSlider
-          {...sliderProps}
-          onValueChange={(nextValue) => onChange?.(nextValue)}
+          // It treats a value of 0 as absent, so it gets offsets from the minimum.
+          value={value - minimumValue}
+          maximumValue={maximumValue - minimumValue}
+          step={step}
+          onValueChange={(offset) => onChange?.(minimumValue + offset)}
+          onSlidingStart={(offset) => onSlidingStart?.(minimumValue + offset)}
+          onSlidingComplete={(offset) => onSlidingComplete?.(minimumValue + offset)}
           disabled={isDisabled}
           tapToSeek
           minimumTrackTintColor={colors[isDisabled ? 'textTertiary' : color]}

@@ -20,11 +20,13 @@ const REMOVE_DISTANCE = 88;
 const RETURN_DELAY_MS = 1000;
 
 interface SwipeToRemoveProps {
+  /** True from the start of a swipe until the row is back at rest. */
+  onSwipingChange: (isSwiping: boolean) => void;
   onRemove: () => void;
   children: ReactNode;
 }
 
-export function SwipeToRemove({ onRemove, children }: SwipeToRemoveProps) {
+export function SwipeToRemove({ onSwipingChange, onRemove, children }: SwipeToRemoveProps) {
   const swipeDistance = useSharedValue(0);
   const rowWidth = useSharedValue(0);
 
@@ -36,9 +38,16 @@ export function SwipeToRemove({ onRemove, children }: SwipeToRemoveProps) {
   const swipeGesture = Gesture.Pan()
     .activeOffsetX(-ACTIVATION_DISTANCE)
     .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
+    .onStart(() => scheduleOnRN(onSwipingChange, true))
     .onUpdate((event) => swipeDistance.set(Math.max(0, -event.translationX)))
     .onEnd((event, isCompleted) => {
-      const returnAnimation = withSpring(0, { ...motion.spring, overshootClamping: true });
+      const returnAnimation = withSpring(
+        0,
+        { ...motion.spring, overshootClamping: true },
+        (isFinished) => {
+          if (isFinished) scheduleOnRN(onSwipingChange, false);
+        },
+      );
       if (!isCompleted || -event.translationX < REMOVE_DISTANCE) {
         swipeDistance.set(returnAnimation);
         return;
