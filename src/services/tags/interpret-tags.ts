@@ -115,10 +115,10 @@ export function interpretTags(tagSets: RawTag[][]): TrackTags {
     genre: getText('genre'),
     isCompilation: getText('compilation') === '1',
     rgTrackGainDb:
-      getNumber('r128TrackGain', parseR128GainDb) ?? getNumber('trackGain', parseGainDb),
+      getNumber('trackGain', parseGainDb) ?? getNumber('r128TrackGain', parseR128GainDb),
     rgTrackPeak: getNumber('trackPeak', parsePeak),
     rgAlbumGainDb:
-      getNumber('r128AlbumGain', parseR128GainDb) ?? getNumber('albumGain', parseGainDb),
+      getNumber('albumGain', parseGainDb) ?? getNumber('r128AlbumGain', parseR128GainDb),
     rgAlbumPeak: getNumber('albumPeak', parsePeak),
   };
 }
