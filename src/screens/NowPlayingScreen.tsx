@@ -39,8 +39,7 @@ function Player({ track }: { track: Track }) {
           <NowPlayingCover track={track} maxSize={width - 2 * margin} />
           <NowPlayingTitle track={track} />
         </View>
-        {/* The key ends a drag that began on the previous song. */}
-        <SeekBar key={track.id}>
+        <SeekBar>
           <FormatBadge track={track} />
         </SeekBar>
         <View style={{ gap }}>

@@ -170,14 +170,29 @@ test('an entry follows its file to another directory', async () => {
   expect(await renderAudibleTitle(app)).toBe('C');
 });
 
-test('the queue outlives a storage root that is temporarily empty', async () => {
-  const app = await createPlaybackApp();
-  await playSongs(app, ['A', 'B', 'C']);
+describe('while the storage root is temporarily empty', () => {
+  async function createAppWithEmptyRoot() {
+    const app = await createPlaybackApp();
+    await playSongs(app, ['A', 'B', 'C']);
+    for (const title of ['A', 'B', 'C']) rmSync(getSongPath(app, title));
+    await app.services.scan.scanLibrary();
+    return app;
+  }
 
-  for (const title of ['A', 'B', 'C']) rmSync(getSongPath(app, title));
-  await app.services.scan.scanLibrary();
+  test('the queue keeps its entries', async () => {
+    const app = await createAppWithEmptyRoot();
 
-  expect(listQueueTitles(app)).toEqual(['A', 'B', 'C']);
+    expect(listQueueTitles(app)).toEqual(['A', 'B', 'C']);
+  });
+
+  test('a skip says that the files are unavailable, and stops', async () => {
+    const app = await createAppWithEmptyRoot();
+
+    app.services.playback.skipToNext();
+
+    await waitForStatus(app, 'paused');
+    expect(getToast(app).message).toMatch(/their files aren’t available/);
+  });
 });
 
 describe('Undo', () => {

@@ -79,7 +79,7 @@ export function NowPlayingShortcuts() {
       />
       <Shortcut
         icon="list"
-        label={translate('player.queue.button')}
+        label={translate('player.queue.shortTitle')}
         accessibilityLabel={translate('player.queue.title')}
         onPress={() => router.navigate('/queue')}
       />

@@ -30,9 +30,10 @@ export function SeekBar({ children }: { children: ReactNode }) {
   const { translate } = useTranslation();
   const playbackPositionMs = usePlayback((state) => state.positionMs);
   const durationMs = usePlayback((state) => state.durationMs);
-  const [draggedPositionMs, setDraggedPositionMs] = useState<number | null>(null);
+  const loadId = usePlayback((state) => state.loadId);
+  const [drag, setDrag] = useState<{ loadId: number; positionMs: number } | null>(null);
 
-  const positionMs = draggedPositionMs ?? playbackPositionMs;
+  const positionMs = drag?.positionMs ?? playbackPositionMs;
   const elapsed = formatDuration(positionMs);
   // From whole seconds, so that both labels change at the same moment.
   const remaining = formatDuration(durationMs - Math.floor(positionMs / 1000) * 1000);
@@ -49,13 +50,12 @@ export function SeekBar({ children }: { children: ReactNode }) {
         value={positionMs}
         minimumValue={0}
         maximumValue={Math.max(1, durationMs)}
-        onSlidingStart={setDraggedPositionMs}
-        onChange={(valueMs) =>
-          setDraggedPositionMs((current) => (current === null ? null : valueMs))
-        }
+        onSlidingStart={(valueMs) => setDrag({ loadId, positionMs: valueMs })}
+        onChange={(valueMs) => setDrag((current) => current && { ...current, positionMs: valueMs })}
         onSlidingComplete={(valueMs) => {
-          playback.seekTo(valueMs);
-          setDraggedPositionMs(null);
+          // A drag that began on the previous song must not seek in this one.
+          if (drag === null || drag.loadId === loadId) playback.seekTo(valueMs);
+          setDrag(null);
         }}
       />
       <View style={styles.labels}>

@@ -41,6 +41,7 @@ export const player = defineStrings({
     },
     trackFailed: 'Couldn’t play “%{title}”. %{cause}',
     trackOffline: '“%{title}” isn’t downloaded, and you’re offline.',
+    tracksUnavailable: 'Some songs were skipped because their files aren’t available.',
     audioInUse: 'A call or another app is using the audio. Try again when it ends.',
     queueNotSaved: 'Your queue couldn’t be saved. Free up some space to keep it for next time.',
     errors: {
@@ -55,7 +56,7 @@ export const player = defineStrings({
     },
     queue: {
       title: 'Queue',
-      button: 'Queue',
+      shortTitle: 'Queue',
       clear: 'Clear',
       addedByYou: 'Added by you',
       nextFrom: 'Next from %{name}',
@@ -74,7 +75,7 @@ export const player = defineStrings({
       description: 'The music pauses and keeps your place.',
       remaining: 'The music pauses in %{duration}.',
       pausesAtEnd: 'The music pauses when this song ends.',
-      minutes: { one: '%{count} minute', other: '%{count} minutes' },
+      minutes: { one: '%{count}\u00a0minute', other: '%{count}\u00a0minutes' },
       shortMinutes: '%{count} min',
       endOfTrack: 'End of this song',
       shortEndOfTrack: 'Song end',
@@ -121,6 +122,7 @@ export const player = defineStrings({
     },
     trackFailed: 'Impossible de lire « %{title} ». %{cause}',
     trackOffline: '« %{title} » n’est pas téléchargé, et vous êtes hors ligne.',
+    tracksUnavailable: 'Des morceaux ont été ignorés, car leurs fichiers sont indisponibles.',
     audioInUse: 'Un appel ou une autre app utilise le son. Réessayez ensuite.',
     queueNotSaved:
       'Votre file d’attente n’a pas pu être enregistrée. Libérez de l’espace pour la conserver.',
@@ -136,7 +138,7 @@ export const player = defineStrings({
     },
     queue: {
       title: 'File d’attente',
-      button: 'File',
+      shortTitle: 'File',
       clear: 'Vider',
       addedByYou: 'Vos ajouts',
       nextFrom: 'À suivre : %{name}',
@@ -159,7 +161,7 @@ export const player = defineStrings({
       description: 'La musique se met en pause, sans perdre votre position.',
       remaining: 'La musique se met en pause dans %{duration}.',
       pausesAtEnd: 'La musique se met en pause à la fin du morceau.',
-      minutes: { one: '%{count} minute', other: '%{count} minutes' },
+      minutes: { one: '%{count}\u00a0minute', other: '%{count}\u00a0minutes' },
       shortMinutes: '%{count} min',
       endOfTrack: 'À la fin du morceau',
       shortEndOfTrack: 'À la fin',

@@ -97,9 +97,11 @@ export function createEffectRunner(
         return;
       case 'reportFailure':
         return showFailure(effect.itemId, effect.track, effect.errorCode);
-      case 'reportOffline':
+      case 'reportUnavailable':
         return toasts.showToast({
-          message: translate('player.trackOffline', { title: effect.track.title }),
+          message: effect.offlineTrack
+            ? translate('player.trackOffline', { title: effect.offlineTrack.title })
+            : translate('player.tracksUnavailable'),
         });
     }
   }

@@ -73,7 +73,8 @@ export type PlaybackEffect =
   | { type: 'startSkipTimer'; loadId: number }
   | { type: 'recordPlay'; trackId: string }
   | { type: 'reportFailure'; itemId: number; track: Track | null; errorCode: PlaybackErrorCode }
-  | { type: 'reportOffline'; track: Track };
+  /** `offlineTrack` is `null` if the item's track is not in the library. */
+  | { type: 'reportUnavailable'; offlineTrack: Track | null };
 
 /** The result of one event. The functions that build it mutate only this object. */
 export interface Transition {

@@ -63,7 +63,9 @@ export function handleTrackUnavailable(
   if (loadId !== state.loadId) return;
 
   const track = reason === 'offline' ? getTrackOfCurrentItem(state) : null;
-  if (track !== null && state.failureCount === 0) effects.push({ type: 'reportOffline', track });
+  if (state.shouldPlay && state.failureCount === 0) {
+    effects.push({ type: 'reportUnavailable', offlineTrack: track });
+  }
 
   if (state.skipStep === -1 && getSkipIndex(state, -1) === null) beginNewPass(state);
   state.failureCount++;

@@ -1,4 +1,4 @@
-import { getCurrentItem, type QueueItem } from '../queue/queue';
+import { findItemIndex, getCurrentItem, type QueueItem } from '../queue/queue';
 import { addUserItems, removeItems, restoreItems } from '../queue/queue-edits';
 import type { EventOfType, Transition } from './events';
 import { loadCurrentItem, startItem, startItemOrFinish } from './loading';
@@ -7,10 +7,12 @@ import { beginNewPass, requestPlayback } from './transport';
 export function addItems(transition: Transition, event: EventOfType<'addItems'>): void {
   const { state } = transition;
   if (event.trackIds.length === 0) return;
+  const firstItemId = state.queue.nextItemId;
   state.queue = addUserItems(state.queue, event.trackIds, event.placement);
-  if (state.status === 'idle') {
+  // The queue was empty, or its current track is unavailable.
+  if (state.currentTrack === null && state.loadPhase === 'unloaded') {
     requestPlayback(state);
-    startItem(transition, 0);
+    startItem(transition, findItemIndex(state.queue, firstItemId));
   }
 }
 

@@ -92,6 +92,17 @@ test('a skip while paused stays paused', () => {
   expect(playback.getState()).toMatchObject({ status: 'paused', currentTrack: { id: 'b' } });
 });
 
+test('a song added behind a restored track that is unavailable starts playing', () => {
+  const saved = createPlayingMachine().getState();
+  const playback = createSimulatedPlayback();
+  playback.dispatchEvent({ type: 'restored', saved: { queue: saved.queue }, track: null });
+
+  playback.dispatchEvent({ type: 'addItems', trackIds: ['x'], placement: 'last' });
+  playback.deliverAllReplies();
+
+  expect(playback.engine).toMatchObject({ current: { trackId: 'x' }, isPlaying: true });
+});
+
 test('a failed output keeps the track and the position', () => {
   const playback = createPlayingMachine();
   playFor(playback, 4000);
