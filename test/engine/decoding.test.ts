@@ -4,6 +4,7 @@ import { describe, expect, test } from 'vitest';
 
 import { encodeDff, encodeDsf } from '../../dev/encoders/dsd-files';
 import { DSD64_RATE, modulateDsd } from '../../dev/encoders/dsd-modulator';
+import { encodeWav } from '../../dev/encoders/wav-file';
 import {
   DSD_FIXTURE_NAMES,
   getFixturePath,
@@ -51,6 +52,24 @@ describe('lossless audio', () => {
     expect([...samples]).toEqual([1.5, -2]);
   });
 
+  test.each([16, 20, 24])('WAV with %i valid bits in 32-bit words is exact', async (bitDepth) => {
+    const source = createSweep({ ...CD_FORMAT, frameCount: 4410 }, bitDepth);
+    const plainFile = encodeWav({ ...CD_FORMAT, encoding: 'int32', samples: source });
+    // The extension's size, the valid bits, the stereo channel mask, and the PCM format's GUID.
+    const extension = Buffer.from(
+      `1600${bitDepth.toString(16)}00030000000100000000001000800000aa00389b71`,
+      'hex',
+    );
+    const file = Buffer.concat([plainFile.subarray(0, 36), extension, plainFile.subarray(36)]);
+    file.writeUInt32LE(40, 16);
+    file.writeUInt16LE(0xfffe, 20);
+
+    const { samples, format } = await renderFiles([writeTemporaryFile('padded.wav', file)]);
+
+    expect(measureMaxError(samples, source)).toBe(0);
+    expect(format.source).toMatchObject({ bitDepth, durationMs: 100 });
+  });
+
   test('FLAC without a total sample count has its true duration', async () => {
     const file = readFixture('sweep-16-bit.flac').fill(0, 22, 26);
 
@@ -91,6 +110,12 @@ describe('lossy audio', () => {
       expect(format.source.durationMs).toBeCloseTo(frameCount / 44.1, 6);
     },
   );
+
+  test('an .mp3 file that holds Layer II plays', async () => {
+    const { samples, frameCount } = await renderFiles([getFixturePath('sweep-layer-2.mp3')]);
+
+    expect([frameCount, measurePeak(samples)]).toEqual([11_520, expect.closeTo(0.4, 1)]);
+  });
 
   test('the Opus header gain is applied exactly once', async () => {
     const unchanged = await renderFiles([getFixturePath('sweep.opus')]);
