@@ -1,6 +1,7 @@
 import { mkdirSync } from 'node:fs';
 import path from 'node:path';
 import { createHostEngine } from '../engine/host-engine';
+import { createSimulatedCloudDrive } from './cloud/simulated-cloud-drive';
 import { createNodeFileStorage } from './node-file-storage';
 import { createNodeImageDownloader } from './node-image-downloader';
 import { createNodeKeyValueStorage } from './node-key-value-storage';
@@ -13,7 +14,7 @@ interface NodePortOptions {
   dataDirectoryUri?: string;
 }
 
-/** The ports that need Node. `directory` holds `music`, the local storage root, and `data`. */
+/** The ports that need Node. `directory` holds `music` (the local root), `cloud` and `data`. */
 export function createNodePorts(directory: string, options: NodePortOptions = {}) {
   const musicDirectory = path.join(directory, 'music');
   const dataDirectory = path.join(directory, 'data');
@@ -26,6 +27,7 @@ export function createNodePorts(directory: string, options: NodePortOptions = {}
   return {
     ports: {
       audioEngine: engine.audioEngine,
+      cloudDrive: createSimulatedCloudDrive(path.join(directory, 'cloud')),
       fileStorage: createNodeFileStorage({ musicDirectory, dataDirectory, ...options }),
       imageDownloader: createNodeImageDownloader(),
       keyValueStorage: createNodeKeyValueStorage(path.join(directory, 'preferences')),

@@ -1,4 +1,5 @@
 import type { KeyValueStorage } from '@/ports/key-value-storage';
+import type { SimulatedCloudDrive } from './cloud/simulated-cloud-drive';
 import { createSimulatedArtistSource } from './simulated-artist-source';
 import { createSimulatedAudioRoute } from './simulated-audio-route';
 import { createSimulatedClipboard } from './simulated-clipboard';
@@ -12,6 +13,7 @@ export type SimulatedPorts = ReturnType<typeof createSimulatedPorts>;
 interface SimulatedPortOptions {
   languageCodes: string[];
   audioOutput: Parameters<typeof createSimulatedAudioRoute>[0];
+  cloudDrive: Pick<SimulatedCloudDrive, 'setOnline'>;
   secretStorage: KeyValueStorage;
 }
 
@@ -19,8 +21,11 @@ interface SimulatedPortOptions {
 export function createSimulatedPorts({
   languageCodes,
   audioOutput,
+  cloudDrive,
   secretStorage,
 }: SimulatedPortOptions) {
+  const networkMonitor = createSimulatedNetwork();
+  networkMonitor.subscribe(({ isOnline }) => void cloudDrive.setOnline(isOnline));
   return {
     ...createSimulatedHandsFreePorts(),
     artistSources: [
@@ -31,6 +36,6 @@ export function createSimulatedPorts({
     clipboard: createSimulatedClipboard(),
     device: createSimulatedDevice(languageCodes),
     mediaSession: createSimulatedMediaSession(audioOutput),
-    networkMonitor: createSimulatedNetwork(),
+    networkMonitor,
   };
 }

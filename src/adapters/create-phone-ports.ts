@@ -3,13 +3,12 @@ import type { Ports } from '@/ports';
 import { getDataDirectory } from './app-directories';
 import { createDiscogsSource } from './artist-sources/discogs-source';
 import { createSpotifySource } from './artist-sources/spotify-source';
+import { createStoragePorts } from './cloud/create-storage-ports';
 import { expoClipboard } from './expo-clipboard';
 import { expoDevice } from './expo-device';
 import { expoImageDownloader } from './expo-image-downloader';
 import { expoSecretStorage } from './expo-secret-storage';
 import { createExpoSqlConnection } from './expo-sql-connection';
-import { createPhoneFilePicker } from './file-picker';
-import { createPhoneFileStorage } from './file-storage';
 import { createHandsFreePorts } from './hands-free/create-hands-free-ports';
 import { createNetInfoNetworkMonitor } from './net-info-network-monitor';
 import { createPhoneAudioEngine } from './phone-audio-engine';
@@ -25,14 +24,13 @@ export function createPhonePorts(): Ports {
   };
   return {
     ...createHandsFreePorts(),
+    ...createStoragePorts(AsyncStorage),
     artistSources: [createDiscogsSource(sourceOptions), createSpotifySource(sourceOptions)],
     audioEngine: createPhoneAudioEngine(),
     audioRouteMonitor: createPhoneAudioRouteMonitor(),
     backgroundTimer: createPhoneBackgroundTimer(),
     clipboard: expoClipboard,
     device: expoDevice,
-    filePicker: createPhoneFilePicker(),
-    fileStorage: createPhoneFileStorage(),
     imageDownloader: expoImageDownloader,
     keyValueStorage: AsyncStorage,
     mediaProbe: createPhoneMediaProbe(),

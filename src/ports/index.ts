@@ -4,6 +4,7 @@ import type { AudioRouteMonitor } from './audio-route';
 import type { BackgroundTimer } from './background-timer';
 import type { CarScreen } from './car-screen';
 import type { Clipboard } from './clipboard';
+import type { CloudDrive } from './cloud-drive';
 import type { Device } from './device';
 import type { FilePicker } from './file-picker';
 import type { FileStorage } from './file-storage';
@@ -26,6 +27,7 @@ export interface Ports {
   backgroundTimer: BackgroundTimer;
   carScreen: CarScreen;
   clipboard: Clipboard;
+  cloudDrive: CloudDrive;
   device: Device;
   filePicker: FilePicker;
   fileStorage: FileStorage;

@@ -1,0 +1,3 @@
+export function sumSizeBytes(files: { sizeBytes: number }[]): number {
+  return files.reduce((totalBytes, file) => totalBytes + file.sizeBytes, 0);
+}
