@@ -158,3 +158,18 @@ test('deletes the pictures of an emptied root once it holds other music', async 
 
   expect(app.listArtworkFiles()).toEqual([]);
 });
+
+test.each([
+  [RED, BLUE],
+  [BLUE, RED],
+])("shows an artist with their own album's cover, not a compilation's (%#)", async (own, other) => {
+  const app = await createLibraryApp({
+    'Own/a.flac': { artist: 'Ann', album: 'Own', picture: own },
+    'Mix/b.flac': { artist: 'Ann', album: 'Mix', picture: other },
+    'Mix/c.flac': { artist: 'Bob', album: 'Mix', picture: other },
+  });
+
+  const artists = await app.library.listArtists();
+
+  expect(artists.map((artist) => readArtwork(app, artist))).toEqual([own, other]);
+});

@@ -1,6 +1,7 @@
-import { and, count, countDistinct, desc, eq, getTableColumns, max, not } from 'drizzle-orm';
+import { and, count, countDistinct, desc, eq, getTableColumns, not, sql } from 'drizzle-orm';
 import type { Orm } from '../database';
 import type { Artist, ListOptions, ListSummary, SearchOptions } from '../library.types';
+import { albums } from '../schema/albums';
 import { artists, trackArtists } from '../schema/artists';
 import { isVisible, tracks } from '../schema/tracks';
 import {
@@ -78,10 +79,14 @@ export async function aggregateArtists(orm: Orm, artistIds: string[]): Promise<A
       id: trackArtists.artistId,
       trackCount: count(),
       albumCount: countDistinct(tracks.albumId),
-      artworkPath: max(tracks.artworkPath),
+      // A cover of the artist's own album wins over that of a compilation or a guest appearance.
+      artworkPath: sql<string | null>`coalesce(
+        max(${tracks.artworkPath}) filter (where ${albums.artistId} = ${trackArtists.artistId}),
+        max(${tracks.artworkPath}))`,
     })
     .from(trackArtists)
     .innerJoin(tracks, eq(tracks.id, trackArtists.trackId))
+    .innerJoin(albums, eq(albums.id, tracks.albumId))
     .where(and(isInList(trackArtists.artistId, artistIds), isVisible))
     .groupBy(trackArtists.artistId);
   // The last entry of a key wins in a Map.
