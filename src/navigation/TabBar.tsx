@@ -10,12 +10,15 @@ import { TABS, tabReselections } from './tabs';
 export const BAR_MARGIN = spacing.md;
 const BORDER_WIDTH = 1;
 const PADDING = spacing.xs;
+/** Below this width the labels shrink and the corners tighten, so that "Morceaux" fits. */
+const MIN_REGULAR_TAB_WIDTH = 52;
 
 export function TabBar() {
   const { translate } = useTranslation();
   const pathname = usePathname();
   const { width: windowWidth } = useWindowDimensions();
   const tabWidth = (windowWidth - 2 * (BAR_MARGIN + BORDER_WIDTH + PADDING)) / TABS.length;
+  const isNarrow = tabWidth < MIN_REGULAR_TAB_WIDTH;
 
   // A detail page has no tab of its own, so the tab that opened it stays selected.
   const visibleIndex = TABS.findIndex((tab) => tab.path === pathname);
@@ -33,8 +36,15 @@ export function TabBar() {
   }
 
   return (
-    <View role="tablist" style={styles.bar}>
-      <Animated.View style={[styles.indicator, { width: tabWidth }, indicatorStyle]} />
+    <View role="tablist" style={[styles.bar, isNarrow && styles.narrowBar]}>
+      <Animated.View
+        style={[
+          styles.indicator,
+          isNarrow && styles.narrowIndicator,
+          { width: tabWidth },
+          indicatorStyle,
+        ]}
+      />
       {TABS.map(({ name, path, icon }, index) => {
         const isSelected = index === selectedIndex;
         const color = isSelected ? 'text' : 'textTertiary';
@@ -56,7 +66,7 @@ export function TabBar() {
               color={color}
               numberOfLines={1}
               allowFontScaling={false}
-              style={tabWidth < 52 && styles.narrowLabel}
+              style={isNarrow && styles.narrowLabel}
             >
               {translate(`library.tabs.${name}`)}
             </Text>
@@ -87,5 +97,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.violetFill,
   },
   tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 3 },
+  narrowBar: { borderRadius: radii.card },
+  narrowIndicator: { borderRadius: radii.tile },
   narrowLabel: { fontSize: 9, letterSpacing: -0.1 },
 });

@@ -5,6 +5,8 @@ import { useServices } from '@/hooks/useServices';
 import { useTranslation } from '@/hooks/useTranslation';
 
 const FINAL_COUNT_DURATION_MS = 1500;
+/** A smaller scan, as follows each cloud download, would only shift the list for a moment. */
+const MIN_REPORTED_FILE_COUNT = 3;
 
 /** Returns true while `isActive` is true, and for `durationMs` afterwards. */
 function useExtendedFlag(isActive: boolean, durationMs: number): boolean {
@@ -26,7 +28,10 @@ export function LibraryBanner() {
   const { translate } = useTranslation();
   const importState = useStore(importer.store);
   const { status, indexedCount, totalCount } = useStore(scan.store);
-  const showsScanProgress = useExtendedFlag(status === 'indexing', FINAL_COUNT_DURATION_MS);
+  const showsScanProgress = useExtendedFlag(
+    status === 'indexing' && totalCount >= MIN_REPORTED_FILE_COUNT,
+    FINAL_COUNT_DURATION_MS,
+  );
 
   if (importState.status === 'preparing') {
     return (

@@ -10,12 +10,9 @@ export function findSectionAt(sections: ListSection[], fraction: number): ListSe
   );
 }
 
-/** Returns at most `maxCount` evenly spaced letters, from the first to the last. */
+/** Returns every nth letter and the final "#", with the smallest n that fits `maxCount`. */
 export function selectVisibleLetters(maxCount: number): string[] {
-  const count = Math.max(2, Math.min(maxCount, INDEX_LETTERS.length));
-  const stride = (INDEX_LETTERS.length - 1) / (count - 1);
-  return Array.from(
-    { length: count },
-    (_, index) => INDEX_LETTERS[Math.round(index * stride)] ?? '',
-  );
+  const lastIndex = INDEX_LETTERS.length - 1;
+  const stride = Math.ceil(lastIndex / Math.max(1, maxCount - 1));
+  return INDEX_LETTERS.filter((_letter, index) => index % stride === 0 || index === lastIndex);
 }

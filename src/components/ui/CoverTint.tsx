@@ -8,7 +8,7 @@ import { BackgroundFade } from './gradients';
 /** expo-image halves the radius on iOS, and applies it to a quarter-size bitmap on Android. */
 const BLUR_RADIUS = Platform.select({ ios: 30, android: 9, default: 5 });
 /** Dark enough that the icons and text over a white cover stay legible. */
-const FADE_OPACITIES = [0.42, 0.66, 0.86, 1];
+const FADE_OPACITIES = [0.48, 0.68, 0.86, 1];
 
 interface CoverTintProps {
   artworkPath: string | null;

@@ -112,6 +112,6 @@ const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', columnGap: spacing.sm },
   wrapping: { flexWrap: 'wrap' },
   label: { flexGrow: 1, flexShrink: 1, paddingVertical: spacing.md },
-  value: { maxWidth: '50%' },
+  value: { flexShrink: 0, maxWidth: '50%' },
   description: { marginTop: -spacing.xs, paddingBottom: spacing.md },
 });

@@ -188,7 +188,7 @@ export const library = defineStrings({
       confirm: 'Retirer de la bibliothèque',
       continue: 'Retirer et supprimer le fichier',
       removed: '« %{title} » a été retiré',
-      deleteTitle: 'Supprimer définitivement le fichier ?',
+      deleteTitle: 'Supprimer le fichier ?',
       deleteMessage: {
         local: '« %{path} » sera supprimé de cet appareil. Cette action est irréversible.',
         cloud:

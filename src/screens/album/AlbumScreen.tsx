@@ -3,6 +3,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
+import { CollectionDownload } from '@/components/cloud/CollectionDownload';
 import { AlbumActionsSheet } from '@/components/library/AlbumActionsSheet';
 import { DetailFallback } from '@/components/library/DetailFallback';
 import { DetailPage } from '@/components/library/DetailPage';
@@ -30,8 +31,9 @@ function AlbumPage({ album, tracks }: { album: Album; tracks: Track[] }) {
   const [actionsTrack, setActionsTrack] = useState<Track | null>(null);
   const [isShowingActions, setIsShowingActions] = useState(false);
   const title = localizeName(album.title, translate);
+  const collection = { type: 'album', id: album.id } as const;
   const { playTrack, playInOrder, playShuffled } = useCollectionPlayback({
-    collection: { type: 'album', id: album.id },
+    collection,
     name: title,
   });
 
@@ -73,6 +75,7 @@ function AlbumPage({ album, tracks }: { album: Album; tracks: Track[] }) {
           <>
             <AlbumHeader album={album} />
             <PlayButtons onPlay={playInOrder} onShuffle={playShuffled} />
+            <CollectionDownload collection={collection} />
           </>
         }
         ListFooterComponent={

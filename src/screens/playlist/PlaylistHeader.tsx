@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { CollectionDownload } from '@/components/cloud/CollectionDownload';
 import { AddRow } from '@/components/library/AddRow';
 import { CoverHeader, useCoverSize } from '@/components/library/CoverHeader';
 import { formatSongTotals } from '@/components/library/format-library-text';
@@ -43,6 +44,7 @@ export function PlaylistHeader({ playlist, onPlay, onShuffle, onAddSongs }: Play
       ) : (
         <>
           <PlayButtons onPlay={onPlay} onShuffle={onShuffle} />
+          <CollectionDownload collection={{ type: 'playlist', id: playlist.id }} />
           <AddRow label={translate('playlists.addSongs')} onPress={onAddSongs} />
         </>
       )}
