@@ -7,7 +7,7 @@ import { NowPlayingCover } from '@/components/player/NowPlayingCover';
 import { NowPlayingHeader } from '@/components/player/NowPlayingHeader';
 import { NowPlayingShortcuts } from '@/components/player/NowPlayingShortcuts';
 import { NowPlayingTitle } from '@/components/player/NowPlayingTitle';
-import { useIsCompactPlayer } from '@/components/player/player-layout';
+import { usePlayerSpacing } from '@/components/player/player-layout';
 import { SeekBar } from '@/components/player/SeekBar';
 import { TransportControls } from '@/components/player/TransportControls';
 import { CoverTint, Screen, ScreenHeader } from '@/components/ui';
@@ -20,9 +20,7 @@ import { spacing } from '@/theme';
 function Player({ track }: { track: Track }) {
   const { width } = useWindowDimensions();
   const insets = useSafeAreaInsets();
-  const isCompact = useIsCompactPlayer();
-  const margin = isCompact ? spacing.page : spacing.xl;
-  const gap = isCompact ? spacing.md : spacing.page;
+  const { margin, gap, badgeGap } = usePlayerSpacing();
 
   return (
     <>
@@ -42,7 +40,7 @@ function Player({ track }: { track: Track }) {
         <SeekBar>
           <FormatBadge track={track} />
         </SeekBar>
-        <View style={{ gap }}>
+        <View style={{ gap, paddingTop: badgeGap }}>
           <TransportControls />
           <NowPlayingShortcuts />
         </View>

@@ -1,3 +1,4 @@
+import { useDownloadFraction } from '@/components/cloud/useDownloadFraction';
 import { usePlayback } from '@/hooks/usePlayback';
 import { useTranslation } from '@/hooks/useTranslation';
 import type { ColorName } from '@/theme';
@@ -9,8 +10,11 @@ export function usePlaybackCaption(): { text: string; color: ColorName } | null 
   const isDownloading = usePlayback(
     (state) => state.status === 'loading' && state.currentTrack?.downloadState === 'downloading',
   );
+  const fraction = useDownloadFraction(usePlayback((state) => state.currentTrack));
 
   if (errorCode !== null) return { text: translate(`player.errors.${errorCode}`), color: 'error' };
-  if (isDownloading) return { text: translate('player.downloading'), color: 'cyan' };
-  return null;
+  if (!isDownloading) return null;
+  if (fraction === null) return { text: translate('player.downloading'), color: 'cyan' };
+  const percent = translate('ui.percent', { count: Math.floor(fraction * 100) });
+  return { text: translate('cloud.download.percent', { percent }), color: 'cyan' };
 }
