@@ -5,6 +5,8 @@ import type { ExpoConfig } from 'expo/config';
 const APPLICATION_ID = 'app.clarino.player';
 const BACKGROUND_COLOR = '#06060A';
 
+const appleTeamId = process.env.CLARINO_APPLE_TEAM_ID;
+
 const config: ExpoConfig = {
   name: 'Clarino',
   slug: 'clarino',
@@ -18,6 +20,8 @@ const config: ExpoConfig = {
 
   ios: {
     bundleIdentifier: APPLICATION_ID,
+    // Signs the widget extension as well as the app.
+    ...(appleTeamId && { appleTeamId }),
     // An iPad build with a multi-scene manifest would offer several windows.
     supportsTablet: false,
     config: { usesNonExemptEncryption: false },
@@ -84,11 +88,17 @@ const config: ExpoConfig = {
     './plugins/with-ios-scene-lifecycle.ts',
     './plugins/with-ios-background-start.ts',
     './plugins/with-ios-background-audio.ts',
+    ['./plugins/with-ios-carplay.ts', { hasEntitlement: process.env.CLARINO_CARPLAY === '1' }],
+    './plugins/with-ios-siri.ts',
+    './plugins/with-ios-app-sources.ts',
+    './plugins/with-ios-widgets.ts',
+    './plugins/with-ios-icloud-drive.ts',
     './plugins/with-android-playback-service.ts',
     ['./plugins/with-android-notification-icon.ts', './assets/images/notification-icon.png'],
     './plugins/with-android-auto.ts',
     './plugins/with-android-play-from-search.ts',
     './plugins/with-android-backup-rules.ts',
+    './plugins/with-android-widgets.ts',
   ],
 };
 

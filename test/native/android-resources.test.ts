@@ -28,6 +28,14 @@ describe.each(listModuleDirectories())('%s', (directory) => {
     expect(listResources(directory)).toEqual(expect.arrayContaining(usedResources));
   });
 
+  test('defines every Android resource that its XML refers to', () => {
+    const xml = readSources(`${directory}/android/src/main/res`, '.xml').join('\n');
+
+    expect(listResources(directory)).toEqual(
+      expect.arrayContaining(findNames(xml, /[">]@(\w+\/\w+)/g)),
+    );
+  });
+
   test('has each Android string in English and French', () => {
     expect(listStringNames(directory, 'values-fr')).toEqual(listStringNames(directory, 'values'));
   });

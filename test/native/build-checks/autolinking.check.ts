@@ -39,6 +39,18 @@ test('Expo links every local Swift module', async () => {
   expect(classNames).toEqual(expect.arrayContaining(listLocalClassNames('ios')));
 });
 
+test('Expo links every local pod, including those without a module class', async () => {
+  const { modules } = await runAutolinking('resolve', 'apple');
+  const podNames = modules.flatMap((module) => module.pods.map((pod) => pod.podName));
+  const podspecs = listModuleDirectories().flatMap((directory) =>
+    readSources(directory, '.podspec'),
+  );
+
+  expect(podNames).toEqual(
+    expect.arrayContaining(findNames(podspecs.join('\n'), /\.name = '(\w+)'/g)),
+  );
+});
+
 test('Expo links every local Kotlin module', async () => {
   const { modules } = await runAutolinking('resolve', 'android');
   const classNames = modules

@@ -3,7 +3,7 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import plist from '@expo/plist';
-import { AndroidConfig } from 'expo/config-plugins';
+import { AndroidConfig, IOSConfig } from 'expo/config-plugins';
 import { inject } from 'vitest';
 
 export function readGeneratedFile(relativePath: string, directory = inject('prebuildDirectory')) {
@@ -20,6 +20,11 @@ export function readInfoPlist(directory?: string) {
 
 export function readEntitlements(directory?: string) {
   return readPropertyList('ios/Clarino/Clarino.entitlements', directory);
+}
+
+/** Returns the objects of project.pbxproj, by type and then by key. */
+export function readXcodeObjects(directory = inject('prebuildDirectory')) {
+  return IOSConfig.XcodeUtils.getPbxproj(directory).hash.project.objects;
 }
 
 export async function readManifest(directory = inject('prebuildDirectory')) {
