@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 import { AudioOutputSection } from './AudioOutputSection';
+import { CloudSection } from './CloudSection';
 import type { PanelSectionProps } from './controls';
 import { DataSection } from './DataSection';
 import { CarSection } from './hands-free/CarSection';
@@ -13,6 +14,7 @@ export const PANEL_SECTIONS: ComponentType<PanelSectionProps>[] = [
   AudioOutputSection,
   DataSection,
   PhoneSection,
+  CloudSection,
   CarSection,
   VoiceSection,
   WidgetsSection,

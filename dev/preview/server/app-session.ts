@@ -1,6 +1,7 @@
 import { rm } from 'node:fs/promises';
 import path from 'node:path';
 import type { EventSource } from '@/ports/subscription';
+import { createOtherDevice } from '../../stand-ins/cloud/other-device';
 import { createNodePorts, type NodePorts } from '../../stand-ins/create-node-ports';
 import type { AudioChunk } from '../audio/audio-chunk';
 import {
@@ -15,7 +16,10 @@ import { checkCallPaths } from './path-guard';
 type AudioOutput = ReturnType<typeof createNodePorts>['audioOutput'];
 
 /** What the page reaches over the socket. */
-export type RemotePorts = NodePorts & { audioOutput: Pick<AudioOutput, 'suspend' | 'changeRoute'> };
+export type RemotePorts = NodePorts & {
+  audioOutput: Pick<AudioOutput, 'suspend' | 'changeRoute'>;
+  otherDevice: ReturnType<typeof createOtherDevice>;
+};
 
 /** The server's half of one app process: its engine, database connection and files. */
 export interface AppSession extends ServerFunctions {
@@ -52,6 +56,7 @@ export function openAppSession({
   const remotePorts: RemotePorts = {
     ...ports,
     audioOutput: { suspend: audioOutput.suspend, changeRoute },
+    otherDevice: createOtherDevice(ports.cloudDrive),
   };
   const portsByName = new Map<string, object>(Object.entries(remotePorts));
   const runningCalls = new Set<Promise<unknown>>();

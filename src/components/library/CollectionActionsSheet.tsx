@@ -1,4 +1,8 @@
 import { useState, type ReactNode } from 'react';
+import {
+  useCloudOnlyTracks,
+  useCollectionDownloadActions,
+} from '@/components/cloud/useDownloadActions';
 import { ActionSheet, type Action } from '@/components/ui';
 import type { TrackCollection } from '@/database/library.types';
 import { useServices } from '@/hooks/useServices';
@@ -27,6 +31,8 @@ export function CollectionActionsSheet({ target, onClose }: CollectionActionsShe
     async () => (target ? library.listTrackIds(target.collection) : []),
     setTrackIdsToAdd,
   );
+  const cloudOnlyTracks = useCloudOnlyTracks(target?.collection ?? null);
+  const downloadActions = useCollectionDownloadActions(cloudOnlyTracks);
 
   return (
     <>
@@ -35,7 +41,11 @@ export function CollectionActionsSheet({ target, onClose }: CollectionActionsShe
           isVisible
           onClose={onClose}
           header={target.header}
-          actions={[...(target.trackCount > 0 ? queueActions : []), ...(target.actions ?? [])]}
+          actions={[
+            ...(target.trackCount > 0 ? queueActions : []),
+            ...downloadActions,
+            ...(target.actions ?? []),
+          ]}
         />
       )}
       <AddToPlaylistSheet trackIds={trackIdsToAdd} onClose={() => setTrackIdsToAdd(null)} />

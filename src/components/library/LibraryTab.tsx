@@ -2,7 +2,9 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View, type RefreshControlProps } from 'react-native';
 import { useStore } from 'zustand';
-import { ErrorState, Glow, Screen, SearchField, SkeletonRows } from '@/components/ui';
+import { useDriveProblem } from '@/components/cloud/useDriveProblem';
+import { StorageBanners } from '@/components/storage/StorageBanners';
+import { EmptyState, ErrorState, Glow, Screen, SearchField, SkeletonRows } from '@/components/ui';
 import { useServices } from '@/hooks/useServices';
 import { useBottomBarsHeight } from '@/navigation/useBottomBarsHeight';
 import { spacing } from '@/theme';
@@ -57,6 +59,8 @@ export function LibraryTab<Data extends { search: string }>({
   const hasNoRows = data?.search === '' && rowCount === 0;
   const isLoading = query.isPending || (hasNoRows && isFilledByScan && isScanPending);
   const isEmpty = hasNoRows && !isLoading && !isError;
+  const driveProblem = useDriveProblem();
+  const isEmptiedByDrive = isEmpty && isFilledByScan && driveProblem !== null;
 
   function renderContent(): ReactNode {
     if (isLoading) return skeleton;
@@ -70,7 +74,8 @@ export function LibraryTab<Data extends { search: string }>({
         contentContainerStyle={[styles.state, { paddingBottom: bottomPadding }]}
       >
         {isError && <ErrorState onRetry={() => void query.refetch()} />}
-        {isEmpty && emptyState}
+        {isEmptiedByDrive && <EmptyState icon="cloud-offline-outline" {...driveProblem} />}
+        {isEmpty && !isEmptiedByDrive && emptyState}
         {!isError && !isEmpty && (
           <NoResults search={data?.search ?? ''} onClear={() => onSearchTextChange('')} />
         )}
@@ -93,6 +98,7 @@ export function LibraryTab<Data extends { search: string }>({
             onChangeText={onSearchTextChange}
           />
         )}
+        {!isEmptiedByDrive && <StorageBanners problem={driveProblem} />}
         <LibraryBanner />
       </View>
       {renderContent()}

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useTrackDownloadActions } from '@/components/cloud/useDownloadActions';
 import { ActionSheet, Artwork, type Action } from '@/components/ui';
 import type { Artist, Track } from '@/database/library.types';
 import { useSaveAction } from '@/hooks/useSaveAction';
@@ -37,6 +38,7 @@ function SongActions({ track, onClose, removeAction, currentPage, ...handlers }:
   const runSave = useSaveAction();
   const openLibraryPage = useOpenLibraryPage();
   const queueActions = useQueueActions(async () => [track.id], handlers.onAddToPlaylist);
+  const downloadActions = useTrackDownloadActions(track);
   const favoriteCommand = track.isFavorite ? 'unfavorite' : 'favorite';
 
   async function toggleFavorite(): Promise<void> {
@@ -52,6 +54,7 @@ function SongActions({ track, onClose, removeAction, currentPage, ...handlers }:
   };
   const actions: Action[] = [
     ...queueActions,
+    ...downloadActions,
     {
       icon: track.isFavorite ? 'heart-dislike-outline' : 'heart-outline',
       label: translate(`library.actions.${favoriteCommand}`),

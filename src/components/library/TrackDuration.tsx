@@ -1,9 +1,9 @@
-import { ActivityIndicator, View } from 'react-native';
+import { View } from 'react-native';
+import { DownloadProgress } from '@/components/cloud/DownloadProgress';
 import { Icon, Text } from '@/components/ui';
 import type { Track } from '@/database/library.types';
 import { useTranslation } from '@/hooks/useTranslation';
 import { formatDuration } from '@/lib/format-duration';
-import { colors } from '@/theme';
 
 interface TrackDurationProps {
   track: Track;
@@ -27,7 +27,7 @@ export function TrackDuration({ track, isUnavailable, hasDuration = true }: Trac
   return (
     <View role="img" aria-label={translate(`library.downloadState.${downloadState}`)}>
       {downloadState === 'cloudOnly' && <Icon name="cloud-download-outline" color="textTertiary" />}
-      {downloadState === 'downloading' && <ActivityIndicator size="small" color={colors.cyan} />}
+      {downloadState === 'downloading' && <DownloadProgress track={track} />}
       {downloadState === 'error' && <Icon name="alert-circle-outline" color="warning" />}
     </View>
   );

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { SettingsRow } from '@/components/ui';
 import { useSetting } from '@/hooks/useSetting';
 import { useTranslation } from '@/hooks/useTranslation';
@@ -9,6 +10,7 @@ export function StorageSettingsRow() {
     <SettingsRow
       label={translate('settings.storage.label')}
       value={translate(`settings.storage.${storageMode}`)}
+      onPress={() => router.navigate('/storage')}
     />
   );
 }

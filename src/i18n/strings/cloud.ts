@@ -11,12 +11,22 @@ export const cloud = defineStrings({
         'In “%{name}”, which your sync app keeps up to date. Music files sync; playlists don’t.',
       revoked: 'Clarino can no longer open your synced folder. Tap to choose it again.',
     },
+    problem: {
+      signedOut: {
+        title: 'Signed out of the cloud drive',
+        message: 'Nothing was deleted. Sign in again in system settings, and your songs come back.',
+      },
+      revoked: {
+        title: 'Can’t open your synced folder',
+        message: 'Nothing was deleted. Choose the folder again, and your songs come back.',
+      },
+      unreadable: {
+        title: 'The cloud drive isn’t responding',
+        message: 'Nothing was deleted. Your songs come back as soon as it does.',
+      },
+      checkAgain: 'Check again',
+    },
     banner: {
-      signedOut:
-        'Your cloud songs are hidden, and nothing was deleted. Sign in to the cloud drive in system settings to bring them back.',
-      revoked:
-        'Clarino can no longer open your synced folder. Nothing was deleted: choose it again to bring your songs back.',
-      unreadable: 'The cloud drive isn’t responding, so its songs are hidden. Nothing was deleted.',
       switchPaused: 'Moving your music is paused.',
       switchCopied: 'Your music is copied. The originals are still there.',
       review: 'Review',
@@ -156,12 +166,24 @@ export const cloud = defineStrings({
         'Dans «\u00a0%{name}\u00a0», tenu à jour par votre app de synchronisation. Les morceaux sont synchronisés, pas les playlists.',
       revoked: 'Clarino n’a plus accès à votre dossier synchronisé. Touchez pour le rechoisir.',
     },
+    problem: {
+      signedOut: {
+        title: 'Déconnecté du cloud',
+        message:
+          'Rien n’est supprimé. Reconnectez-vous dans les réglages du système pour retrouver vos morceaux.',
+      },
+      revoked: {
+        title: 'Dossier synchronisé inaccessible',
+        message:
+          'Rien n’est supprimé. Choisissez à nouveau le dossier pour retrouver vos morceaux.',
+      },
+      unreadable: {
+        title: 'Le cloud ne répond pas',
+        message: 'Rien n’est supprimé. Vos morceaux reviendront avec lui.',
+      },
+      checkAgain: 'Vérifier à nouveau',
+    },
     banner: {
-      signedOut:
-        'Vos morceaux du cloud sont masqués, rien n’est supprimé. Connectez-vous au cloud dans les réglages du système pour les retrouver.',
-      revoked:
-        'Clarino n’a plus accès à votre dossier synchronisé. Rien n’est supprimé\u00a0: choisissez-le à nouveau.',
-      unreadable: 'Le cloud ne répond pas, ses morceaux sont donc masqués. Rien n’est supprimé.',
       switchPaused: 'Le transfert est en pause.',
       switchCopied: 'Copie terminée. Les originaux sont toujours là.',
       review: 'Voir',

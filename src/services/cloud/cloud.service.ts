@@ -34,7 +34,8 @@ interface Dependencies {
 }
 
 export function createCloudService(dependencies: Dependencies): CloudService {
-  const { cloudDrive, database, network, scan, settings, storageRoots, toasts } = dependencies;
+  const { cloudDrive, database, library, network, scan, settings, storageRoots, toasts } =
+    dependencies;
   const store = createStore<CloudState>(() => ({
     drive: null,
     progressByPath: new Map(),
@@ -110,6 +111,11 @@ export function createCloudService(dependencies: Dependencies): CloudService {
     cancelDownloads: () => void batch.cancelDownloads(),
     getStorageUsage: () => storageQueries.getStorageUsage(database.orm),
     hasCloudTracks: () => storageQueries.hasCloudTracks(database.orm),
+
+    async listCloudOnlyTracks(collection) {
+      const tracks = await library.getTracks([...new Set(await library.listTrackIds(collection))]);
+      return tracks.filter((track) => track.downloadState !== 'local');
+    },
 
     async start() {
       subscriptions = [

@@ -1,5 +1,5 @@
 import type { StoreApi } from 'zustand/vanilla';
-import type { Track } from '@/database/library.types';
+import type { Track, TrackCollection } from '@/database/library.types';
 import type { StorageUsage } from '@/database/queries/storage.queries';
 import type { CloudDriveStatus, CloudFile } from '@/ports/cloud-drive';
 import type { TrackAccess } from '../playback/track-access';
@@ -28,12 +28,14 @@ export interface CloudService extends TrackAccess {
   downloadFile(relativePath: string, signal?: AbortSignal): Promise<DownloadOutcome>;
 
   /**
-   * Adds those `tracks` that are not on the device to the batch, and resolves when the batch has
+   * Adds those tracks that are not on the device to the batch, and resolves when the batch has
    * ended. It never rejects: a failure shows a toast with a retry.
    */
-  downloadTracks(tracks: Track[]): Promise<void>;
+  downloadTracks(trackIds: string[]): Promise<void>;
   cancelDownloads(): void;
 
+  /** Returns each track of `collection` that is not on the device, once. */
+  listCloudOnlyTracks(collection: TrackCollection): Promise<Track[]>;
   getStorageUsage(): Promise<StorageUsage>;
   /** Whether the library has, or had before the drive became unavailable, a cloud track. */
   hasCloudTracks(): Promise<boolean>;

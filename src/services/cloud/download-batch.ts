@@ -19,7 +19,7 @@ const DOWNLOAD_CONCURRENCY = 2;
 interface Batch {
   trackIds: Set<string>;
   waitingTracks: Track[];
-  failedTracks: Map<string, Track>;
+  failedIds: Set<string>;
   completedCount: number;
   controller: AbortController;
 }
@@ -57,13 +57,13 @@ export function createDownloadBatch(dependencies: Dependencies) {
     store.setState({ batch });
   }
 
-  function offerRetry(tracks: Track[]): void {
+  function offerRetry(trackIds: string[]): void {
     toasts.showToast({
       message: network.store.getState().isOnline
-        ? translate('cloud.download.failed', { count: tracks.length })
+        ? translate('cloud.download.failed', { count: trackIds.length })
         : translate('cloud.download.offline'),
       tone: 'error',
-      action: { label: translate('common.retry'), onPress: () => void downloadTracks(tracks) },
+      action: { label: translate('common.retry'), onPress: () => void downloadTracks(trackIds) },
     });
   }
 
@@ -76,7 +76,7 @@ export function createDownloadBatch(dependencies: Dependencies) {
         batch.completedCount++;
         void scan.scanLibrary();
       } else {
-        batch.failedTracks.set(track.id, track);
+        batch.failedIds.add(track.id);
       }
       publishProgress();
     }
@@ -89,7 +89,7 @@ export function createDownloadBatch(dependencies: Dependencies) {
     if (batch.controller.signal.aborted) return;
     activeBatch = null;
     publishProgress();
-    if (batch.failedTracks.size > 0) return offerRetry([...batch.failedTracks.values()]);
+    if (batch.failedIds.size > 0) return offerRetry([...batch.failedIds]);
     const message = translate('cloud.download.completed', { count: batch.completedCount });
     toasts.showToast({ message, tone: 'success' });
   }
@@ -99,29 +99,24 @@ export function createDownloadBatch(dependencies: Dependencies) {
     const batch: Batch = (activeBatch ??= {
       trackIds: new Set(),
       waitingTracks: [],
-      failedTracks: new Map(),
+      failedIds: new Set(),
       completedCount: 0,
       controller: new AbortController(),
     });
     for (const track of tracks) {
       batch.trackIds.add(track.id);
-      batch.failedTracks.delete(track.id);
+      batch.failedIds.delete(track.id);
       batch.waitingTracks.push(track);
     }
     publishProgress();
     if (isNewBatch) lastRun = lastRun.then(() => runBatch(batch));
   }
 
-  /** Returns each track once, as it is now: a playlist can repeat one, and a retry can be late. */
-  async function selectCloudOnlyTracks(tracks: Track[]): Promise<Track[]> {
-    const currentTracks = await library.getTracks([...new Set(tracks.map(({ id }) => id))]);
-    return currentTracks.filter(isDownloadable);
-  }
-
-  async function startDownloads(requestedTracks: Track[]): Promise<void> {
-    const tracks = await selectCloudOnlyTracks(requestedTracks);
+  async function startDownloads(requestedIds: string[]): Promise<void> {
+    const tracks = (await library.getTracks([...new Set(requestedIds)])).filter(isDownloadable);
+    const trackIds = tracks.map(({ id }) => id);
     if (tracks.length === 0) return;
-    if (!network.store.getState().isOnline) return offerRetry(tracks);
+    if (!network.store.getState().isOnline) return offerRetry(trackIds);
 
     const requiredBytes = sumSizeBytes([...tracks, ...(activeBatch?.waitingTracks ?? [])]);
     const missingBytes = requiredBytes + RESERVED_BYTES - (await fileStorage.getAvailableBytes());
@@ -130,13 +125,12 @@ export function createDownloadBatch(dependencies: Dependencies) {
       const message = translate('cloud.download.insufficientSpace', { size });
       return toasts.showToast({ message, tone: 'error' });
     }
-    const trackIds = tracks.map(({ id }) => id);
     await library.setDownloadState(trackIds, 'downloading');
     enqueueTracks(tracks);
   }
 
-  async function downloadTracks(tracks: Track[]): Promise<void> {
-    await enqueueRequest(() => startDownloads(tracks)).catch(() => offerRetry(tracks));
+  async function downloadTracks(trackIds: string[]): Promise<void> {
+    await enqueueRequest(() => startDownloads(trackIds)).catch(() => offerRetry(trackIds));
     await lastRun;
   }
 

@@ -86,7 +86,7 @@ export function createFileTransfers({ cloudDrive, network, store }: Dependencies
     isTransferring: (relativePath: string) => transfers.get(relativePath)?.isCancelled === false,
     /** Ignores the downloads that the system or another app started. */
     reportProgress(relativePath: string, fraction: number): void {
-      if (transfers.has(relativePath)) setProgress(relativePath, fraction);
+      if (store.getState().progressByPath.has(relativePath)) setProgress(relativePath, fraction);
     },
     cancelTransfers(): void {
       for (const [relativePath, transfer] of transfers) cancelTransfer(relativePath, transfer);

@@ -1,0 +1,34 @@
+import { StyleSheet, View } from 'react-native';
+import { Button, Card, Icon, Text } from '@/components/ui';
+import { radii, spacing } from '@/theme';
+import type { DriveProblem } from './useDriveProblem';
+
+export function DriveProblemCard({ title, message, action }: DriveProblem) {
+  return (
+    <Card style={styles.card}>
+      <Icon name="cloud-offline-outline" color="warning" />
+      <View style={styles.text}>
+        <Text variant="captionStrong" aria-live="polite">
+          {title}
+        </Text>
+        <Text variant="caption" color="textSecondary">
+          {message}
+        </Text>
+        <Button variant="plain" size="small" style={styles.action} {...action} />
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    gap: spacing.md,
+    paddingTop: spacing.md,
+    paddingBottom: 0,
+    borderRadius: radii.tile,
+  },
+  text: { flex: 1, gap: 2 },
+  // The negative margins align the button's label with the text above it.
+  action: { alignSelf: 'flex-start', marginLeft: -spacing.lg, marginTop: -spacing.xs },
+});
