@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -30,6 +31,7 @@ export function EqualizerScreen() {
   const { equalizer, playback } = useServices();
   const { translate } = useTranslation();
   const insets = useSafeAreaInsets();
+  const scrollView = useRef<ScrollView>(null);
   const state = useStore(equalizer.store);
   const format = useStore(playback.store, (playbackState) => playbackState.format);
   const isDop = format?.isDop ?? false;
@@ -58,6 +60,7 @@ export function EqualizerScreen() {
         accessory={<Switch label={title} value={state.isEnabled} onChange={equalizer.setEnabled} />}
       />
       <ScrollView
+        ref={scrollView}
         contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
       >
         {isDop && <DopNotice />}
@@ -83,6 +86,7 @@ export function EqualizerScreen() {
         </Card>
         <PresetChips presets={state.presets} activePresetId={presetId} isEdited={isEdited} />
         <PresetButtons
+          onImported={() => scrollView.current?.scrollTo({ y: 0 })}
           editedPresetName={preset && !preset.isBuiltIn && isEdited ? preset.name : null}
         />
       </ScrollView>

@@ -1,15 +1,12 @@
 // Runs each C++ test of modules/audio-engine/test/dsp.
 import { execFileSync, spawnSync } from 'node:child_process';
-import { join } from 'node:path';
 import { expect, test } from 'vitest';
-import { ENGINE_BUILD_DIRECTORY } from '../../dev/engine/engine-paths';
+import { DSP_TESTS_PATH } from '../../dev/engine/engine-paths';
 
-const EXECUTABLE_PATH = join(ENGINE_BUILD_DIRECTORY, 'cmake/dsp-tests');
-
-const titles = execFileSync(EXECUTABLE_PATH, ['--list'], { encoding: 'utf8' }).trim().split('\n');
+const titles = execFileSync(DSP_TESTS_PATH, ['--list'], { encoding: 'utf8' }).trim().split('\n');
 
 test.each(titles)('%s', (title) => {
-  expect(spawnSync(EXECUTABLE_PATH, [title], { encoding: 'utf8' })).toMatchObject({
+  expect(spawnSync(DSP_TESTS_PATH, [title], { encoding: 'utf8' })).toMatchObject({
     status: 0,
     stderr: '',
   });

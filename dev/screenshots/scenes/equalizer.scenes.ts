@@ -45,10 +45,9 @@ async function importPreset({ page, runInApp }: SceneContext, text: string, name
   await page.getByRole('button', { name }).waitFor();
 }
 
-async function selectPreset({ page, translate }: SceneContext, presetId: 'warm') {
-  await page
-    .getByRole('button', { name: translate(`equalizer.builtInPresets.${presetId}`) })
-    .click();
+async function selectWarmPreset({ page, translate, runInApp }: SceneContext) {
+  await runInApp(({ services }) => services.equalizer.selectPreset('warm'));
+  await page.getByRole('switch', { name: translate('equalizer.title'), checked: true }).waitFor();
 }
 
 async function submitImport({ page, translate }: SceneContext, text: string) {
@@ -64,11 +63,11 @@ const equalizerScenes: Scene[] = [
     name: 'off',
     setUp: ({ page }) => page.getByTestId('response-curve').waitFor({ state: 'attached' }),
   },
-  { name: 'graphic', setUp: (context) => selectPreset(context, 'warm') },
+  { name: 'graphic', setUp: selectWarmPreset },
   {
     name: 'graphic-edited',
     async setUp(context) {
-      await selectPreset(context, 'warm');
+      await selectWarmPreset(context);
       await context.runInApp(({ services }) => {
         [12, 11.5, 10.5, -10.5, -11.5, -12].forEach((gainDb, index) =>
           services.equalizer.updateBand(index, { gainDb }),
@@ -139,7 +138,7 @@ const equalizerScenes: Scene[] = [
   {
     name: 'dop-bypass',
     async setUp(context) {
-      await selectPreset(context, 'warm');
+      await selectWarmPreset(context);
       await context.runInApp(
         ({ services }, format) => services.playback.store.setState({ format }),
         DOP_FORMAT,

@@ -73,8 +73,8 @@ const styles = StyleSheet.create({
   figures: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    gap: spacing.md,
+    columnGap: spacing.xl,
+    rowGap: spacing.md,
   },
   figure: { gap: spacing.xs },
 });

@@ -22,9 +22,18 @@ function ImportError({ title, detail }: ImportFormError) {
   );
 }
 
-export function ImportSheet({ isVisible, onClose }: { isVisible: boolean; onClose: () => void }) {
+interface ImportSheetProps {
+  isVisible: boolean;
+  onImported: () => void;
+  onClose: () => void;
+}
+
+export function ImportSheet({ isVisible, onImported, onClose }: ImportSheetProps) {
   const { translate } = useTranslation();
-  const form = useImportForm(onClose);
+  const form = useImportForm(() => {
+    onClose();
+    onImported();
+  });
 
   // The error is pinned with the button, so that the keyboard cannot hide it.
   const footer = (

@@ -11,9 +11,10 @@ import { ImportSheet } from './ImportSheet';
 interface PresetButtonsProps {
   /** The name of the user's preset that has unsaved edits, which saving can overwrite. */
   editedPresetName: string | null;
+  onImported: () => void;
 }
 
-export function PresetButtons({ editedPresetName }: PresetButtonsProps) {
+export function PresetButtons({ editedPresetName, onImported }: PresetButtonsProps) {
   const { equalizer, toasts } = useServices();
   const { translate } = useTranslation();
   const runSave = useSaveAction();
@@ -63,7 +64,11 @@ export function PresetButtons({ editedPresetName }: PresetButtonsProps) {
         onSubmit={(name) => equalizer.saveNewPreset(name).then(showSavedToast)}
         onClose={closeSheet}
       />
-      <ImportSheet isVisible={openSheet === 'import'} onClose={closeSheet} />
+      <ImportSheet
+        isVisible={openSheet === 'import'}
+        onImported={onImported}
+        onClose={closeSheet}
+      />
     </View>
   );
 }

@@ -1,5 +1,5 @@
+import { useState } from 'react';
 import { Gesture, type PanGesture } from 'react-native-gesture-handler';
-import { useSharedValue } from 'react-native-reanimated';
 
 export interface Position {
   x: number;
@@ -25,18 +25,21 @@ export function useDragGesture({
   onTouchChange,
   onMove,
 }: DragOptions): PanGesture {
-  const startPosition = useSharedValue(position);
+  const [startPosition, setStartPosition] = useState<Position | null>(null);
   return Gesture.Pan()
     .withTestId(testID)
     .runOnJS(true)
     .minDistance(ACTIVATION_DISTANCE)
     .onBegin(() => {
-      startPosition.set(position);
+      setStartPosition(position);
       onTouchChange(true);
     })
     .onUpdate(({ translationX, translationY }) => {
-      const { x, y } = startPosition.get();
+      const { x, y } = startPosition ?? position;
       onMove({ x: x + translationX, y: y + translationY });
     })
-    .onFinalize(() => onTouchChange(false));
+    .onFinalize(() => {
+      setStartPosition(null);
+      onTouchChange(false);
+    });
 }

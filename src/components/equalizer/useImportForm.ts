@@ -34,10 +34,13 @@ export function useImportForm(onImported: () => void) {
   }
 
   async function pasteText(): Promise<void> {
-    const clipboardText = await equalizer.readClipboardText().catch(() => '');
-    if (clipboardText.trim() === '')
-      setError({ title: translate('equalizer.import.clipboardEmpty') });
-    else changeText(clipboardText);
+    try {
+      const clipboardText = await equalizer.readClipboardText();
+      if (clipboardText.trim() !== '') changeText(clipboardText);
+      else setError({ title: translate('equalizer.import.clipboardEmpty') });
+    } catch (cause) {
+      showError(cause, 'equalizer.import.clipboardEmpty');
+    }
   }
 
   async function chooseFile(): Promise<void> {

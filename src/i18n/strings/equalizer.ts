@@ -65,7 +65,7 @@ export const equalizer = defineStrings({
       defaultName: 'Imported',
       clipboardEmpty: 'There’s no text to paste. Copy it first, and allow pasting if asked.',
       fileUnreadable: 'That file couldn’t be opened. Choose a .txt file.',
-      succeeded: '“%{name}” imported.',
+      succeeded: 'Preset “%{name}” added.',
       clampedPoints: {
         one: '%{count} point was limited to ±12 dB.',
         other: '%{count} points were limited to ±12 dB.',
@@ -149,7 +149,7 @@ export const equalizer = defineStrings({
       defaultName: 'Importé',
       clipboardEmpty: 'Aucun texte à coller. Copiez-le d’abord et autorisez le collage si demandé.',
       fileUnreadable: 'Ce fichier n’a pas pu être ouvert. Choisissez un fichier .txt.',
-      succeeded: '« %{name} » importé.',
+      succeeded: 'Préréglage « %{name} » ajouté.',
       clampedPoints: {
         one: '%{count} point a été limité à ±12 dB.',
         other: '%{count} points ont été limités à ±12 dB.',

@@ -172,6 +172,12 @@ describe('import', () => {
     expect(await equalizer.pickTextFile()).toEqual({ name: 'Studio 600', text: CURVE_TEXT });
   });
 
+  test('clipboard text over 100,000 characters is refused', async () => {
+    const { app, equalizer } = await createEqualizerApp();
+    app.ports.clipboard.writeText('a'.repeat(100_001));
+    await expect(equalizer.readClipboardText()).rejects.toMatchObject({ problem: 'tooLong' });
+  });
+
   test('a picked file over 100 KB is refused', async () => {
     const { app, equalizer } = await createEqualizerApp();
     const filePath = path.join(createTemporaryDirectory(), 'novel.txt');

@@ -13,7 +13,9 @@ import { createStoredValue } from '../settings/stored-value';
 import { DEFAULT_GRAPHIC_DRAFT } from './built-in-presets';
 import { activateDraft, draftsSchema, findActivePreset } from './equalizer-drafts';
 import { createEqualizerEditor } from './equalizer-editor';
+import { MAX_TEXT_LENGTH } from './equalizer-limits';
 import { createPresetRepository } from './equalizer-presets';
+import { EqualizerTextError } from './equalizer-text-error';
 import type { EqualizerService, EqualizerState } from './equalizer.types';
 import { loadEqualizerText } from './load-equalizer-text';
 import { pickEqualizerFile } from './pick-equalizer-file';
@@ -117,7 +119,11 @@ export function createEqualizerService(dependencies: Dependencies): EqualizerSer
       editor.selectPreset(preset.id);
       return { preset, clampedPointCount };
     },
-    readClipboardText: () => clipboard.readText(),
+    async readClipboardText() {
+      const text = await clipboard.readText();
+      if (text.length > MAX_TEXT_LENGTH) throw new EqualizerTextError('tooLong');
+      return text;
+    },
     pickTextFile: () => pickEqualizerFile(filePicker, fileStorage),
     getFrequencyResponse: (...parameters) => audioEngine.getFrequencyResponse(...parameters),
   };

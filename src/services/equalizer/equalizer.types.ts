@@ -58,6 +58,7 @@ export interface EqualizerService {
 
   /** Saves and selects a new preset, or rejects with `EqualizerTextError` and saves nothing. */
   importText(text: string, name: string): Promise<EqualizerImportResult>;
+  /** This and `pickTextFile` reject with `EqualizerTextError` past `MAX_TEXT_LENGTH`. */
   readClipboardText(): Promise<string>;
   /** Returns the text of a file that the user picks and a name for it, or `null` on cancel. */
   pickTextFile(): Promise<{ name: string; text: string } | null>;
