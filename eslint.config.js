@@ -31,6 +31,15 @@ const sqlCode = {
   message: 'React code reads data through a service.',
 };
 
+// TypeScript and Node accept these, but the phone's runtime lacks them.
+const propertiesMissingOnHermes = [
+  { property: 'toSorted' },
+  { property: 'throwIfAborted' },
+  { object: 'Array', property: 'fromAsync' },
+  { object: 'Map', property: 'groupBy' },
+  { object: 'Object', property: 'groupBy' },
+];
+
 const restrictImports = (files, patterns) => ({
   files,
   ignores: testFiles,
@@ -55,6 +64,11 @@ module.exports = defineConfig([
       '@typescript-eslint/no-explicit-any': 'error',
       '@typescript-eslint/consistent-type-imports': 'error',
     },
+  },
+  {
+    files: ['{app,modules,src}/**/*.{ts,tsx}'],
+    ignores: testFiles,
+    rules: { 'no-restricted-properties': ['error', ...propertiesMissingOnHermes] },
   },
   restrictImports(['index.ts', 'src/adapters/**/*.ts', 'modules/**/*.ts'], [developmentCode]),
   restrictImports(
