@@ -1,4 +1,5 @@
-import { rmSync, writeFileSync } from 'node:fs';
+import { copyFileSync, rmSync, writeFileSync } from 'node:fs';
+import { getFixturePath } from '../fixtures/audio/catalog';
 import {
   createPlaybackApp,
   getPlayback,
@@ -33,6 +34,19 @@ test('the toast gives the cause that the engine reports', async () => {
 
   await waitForStatus(app, 'error');
   expect(getToast(app).message).toBe('Couldn’t play “A”. The file’s format isn’t supported.');
+});
+
+test.each([
+  ['encrypted.m4a', 'The file is copy-protected (DRM).'],
+  ['unsupported-ac3.m4a', 'The file’s codec isn’t supported.'],
+])('the toast for %s says: %s', async (fixtureName, expectedCause) => {
+  const app = await createPlaybackApp([{ title: 'A', format: 'm4a' }]);
+  copyFileSync(getFixturePath(fixtureName), getSongPath(app, 'A'));
+
+  requestSongs(app, ['A']);
+
+  await waitForStatus(app, 'error');
+  expect(getToast(app).message).toBe(`Couldn’t play “A”. ${expectedCause}`);
 });
 
 test('skips 3 s after an error, on the background timer', async () => {

@@ -14,8 +14,3 @@ export interface TrackAccess {
    */
   prepareTrack(track: Track): Promise<TrackPreparation>;
 }
-
-/** For a library whose files are all on the device. */
-export const localTrackAccess: TrackAccess = {
-  prepareTrack: async (track) => ({ status: 'ready', track }),
-};
