@@ -7,7 +7,7 @@ import { Text } from './Text';
 
 const toPercent = (fraction: number) => Math.floor(Math.min(1, Math.max(0, fraction)) * 100);
 
-export function ProgressBar({ fraction }: { fraction: number }) {
+function ProgressBar({ fraction }: { fraction: number }) {
   return (
     <View style={styles.track}>
       <View style={[styles.fill, { width: `${toPercent(fraction)}%` }]} />

@@ -18,7 +18,7 @@ export { Logo } from './Logo';
 export { NamePromptSheet } from './NamePromptSheet';
 export { NoticeBanner } from './NoticeBanner';
 export { OverlayHost } from './OverlayHost';
-export { ProgressBanner, ProgressBar } from './ProgressBanner';
+export { ProgressBanner } from './ProgressBanner';
 export { ReorderableList } from './ReorderableList';
 export { Screen } from './Screen';
 export { ScreenHeader } from './ScreenHeader';

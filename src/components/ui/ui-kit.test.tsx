@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { useState } from 'react';
+import { BackHandler, Platform } from 'react-native';
 import { createTestApp } from '../../../test/support/create-test-app';
 import { renderWithServices } from '../../../test/support/render-app';
 import {
@@ -29,6 +30,18 @@ describe('BottomSheet', () => {
 
     expect(screen.getByText('Sheet')).toBeOnTheScreen();
     expect(screen.queryByText('Page')).toBeNull();
+  });
+
+  test('closes on the Android back button instead of leaving the screen', async () => {
+    const platformName = jest.replaceProperty(Platform, 'OS', 'android');
+    const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
+    await renderElement(<PageWithSheet />);
+    platformName.restore();
+    const [, handleBackPress] = addEventListener.mock.lastCall;
+
+    act(() => void expect(handleBackPress()).toBe(true));
+
+    await waitForTextRemoval('Sheet');
   });
 
   test('closes on a press outside it', async () => {

@@ -16,6 +16,7 @@ export const FFMPEG: LicensedComponent = {
 
 /** The main libraries, fonts and icons that ship in the app. */
 export const LICENSED_COMPONENTS: LicensedComponent[] = [
+  { name: 'AndroidX AppSearch', license: 'Apache-2.0', url: `${GITHUB}/androidx/androidx` },
   { name: 'AndroidX Media3', license: 'Apache-2.0', url: `${GITHUB}/androidx/media` },
   {
     name: 'Async Storage',
@@ -29,7 +30,9 @@ export const LICENSED_COMPONENTS: LicensedComponent[] = [
     url: `${GITHUB}/computerjazz/react-native-draggable-flatlist`,
   },
   { name: 'Drizzle ORM', license: 'Apache-2.0', url: `${GITHUB}/drizzle-team/drizzle-orm` },
+  { name: 'Entypo', license: 'CC-BY-SA-4.0', url: `${GITHUB}/danielbruce/entypo` },
   { name: 'Expo', license: 'MIT', url: `${GITHUB}/expo/expo` },
+  { name: 'fastest-levenshtein', license: 'MIT', url: `${GITHUB}/ka-weihe/fastest-levenshtein` },
   { name: 'FlashList', license: 'MIT', url: `${GITHUB}/Shopify/flash-list` },
   {
     name: 'Gesture Handler',
