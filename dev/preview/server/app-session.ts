@@ -85,6 +85,8 @@ export function openAppSession({
     async closeSession() {
       stopClock();
       for (const unsubscribe of unsubscribeFunctions) unsubscribe?.();
+      // A stalled download would never settle.
+      await ports.cloudDrive.failDownloads();
       await Promise.allSettled(runningCalls);
       await dispose();
       await rm(getUploadDirectory(dataDirectory), { recursive: true, force: true });

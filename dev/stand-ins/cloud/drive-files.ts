@@ -7,7 +7,7 @@ export function listRelativePaths(directory: string): string[] {
   return fs
     .readdirSync(directory, { recursive: true, withFileTypes: true })
     .filter((entry) => entry.isFile())
-    .map((entry) => path.join(entry.parentPath, entry.name).slice(directory.length + 1));
+    .map((entry) => `${entry.parentPath}/${entry.name}`.slice(directory.length + 1));
 }
 
 /** Throws if `relativePath` leaves `directory`. */

@@ -30,6 +30,8 @@ export interface SimulatedCloudDrive extends CloudDrive {
   addConflict(relativePath: string, bytes: Uint8Array, modifiedAt: number): Promise<void>;
   /** The system removes the uploaded files from the device, all of them by default. */
   evictFiles(relativePaths?: string[]): Promise<void>;
+  /** Makes the pending `downloadFile` calls reject. */
+  failDownloads(): Promise<void>;
   /** Every `downloadFile` call since launch. */
   listDownloadRequests(): Promise<string[]>;
 }
@@ -168,6 +170,7 @@ export function createSimulatedCloudDrive(directory: string): SimulatedCloudDriv
     getConditions: async () => ({ ...conditions }),
     setConditions: async (changes) => applyChange(() => Object.assign(conditions, changes)),
     setOnline: async (value) => applyChange(() => (isOnline = value)),
+    failDownloads: async () => downloads.failDownloads(),
     listDownloadRequests: async () => [...downloadRequests],
     async addRemoteFile(relativePath, bytes) {
       const getPath = conditions.kind === 'systemDrive' ? getRemotePath : getDevicePath;

@@ -11,6 +11,9 @@ import {
 } from './reconcile-tracks';
 import type { ScanResult, ScanService } from './scan.types';
 
+/** Each batch aggregates Unknown Artist again, under which every unread file is listed. */
+const CLOUD_ONLY_BATCH_SIZE = 1000;
+
 interface Dependencies extends ReconcileDependencies {
   device: Device;
   indexer: Indexer;
@@ -32,7 +35,13 @@ export function createScanService(dependencies: Dependencies): ScanService {
     if (filesToIndex.length > 0) {
       store.setState({ status: 'indexing', indexedCount: 0, totalCount: filesToIndex.length });
     }
-    for (const batch of splitIntoBatches(filesToIndex, BATCH_SIZE)) {
+    const readableFiles = filesToIndex.filter((file) => !file.isCloudOnly);
+    const cloudOnlyFiles = filesToIndex.filter((file) => file.isCloudOnly);
+    const batches = [
+      ...splitIntoBatches(readableFiles, BATCH_SIZE),
+      ...splitIntoBatches(cloudOnlyFiles, CLOUD_ONLY_BATCH_SIZE),
+    ];
+    for (const batch of batches) {
       if (isDisposed) return null;
       await session.indexBatch(batch);
       store.setState((state) => ({ indexedCount: state.indexedCount + batch.length }));
@@ -43,7 +52,7 @@ export function createScanService(dependencies: Dependencies): ScanService {
     await hideAbsentTracks(dependencies, session, 'local');
     await hideAbsentTracks(dependencies, session, 'cloud');
     await artworkStore.deleteUnreferencedArtwork();
-    return { parsedCount: filesToIndex.filter((file) => !file.isCloudOnly).length };
+    return { parsedCount: readableFiles.length };
   }
 
   async function runScan(): Promise<ScanResult | null> {
