@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState, type RefObject } from 'react';
 import type { Artist } from '@/database/library.types';
 import type { CachedArtistInfo } from '@/database/queries/artist-info.queries';
 import type { LookupFailure } from '@/services/artist-info/artist-lookup';
@@ -20,6 +20,13 @@ export interface ArtistInfoState {
   selectNextMatch(): Promise<void>;
 }
 
+/** Aborts the running lookup and returns the signal of the next. */
+function restartController(controller: RefObject<AbortController | null>): AbortSignal {
+  controller.current?.abort();
+  controller.current = new AbortController();
+  return controller.current.signal;
+}
+
 /** Looks `artist` up while the calling page is open. */
 export function useArtistInfo(artist: Artist | null): ArtistInfoState {
   const { artistInfo, network, toasts } = useServices();
@@ -36,40 +43,40 @@ export function useArtistInfo(artist: Artist | null): ArtistInfoState {
     loadData: () => artistInfo.getArtistInfo(name),
   });
 
-  const runLookup = useCallback(async () => {
+  const runLookup = useCallback(() => {
     if (id === undefined) return;
-    lookupController.current?.abort();
-    const { signal } = (lookupController.current = new AbortController());
-    try {
-      const lookupFailure = await artistInfo.refreshArtistInfo({ id, name });
+    const signal = restartController(lookupController);
+    const reportFailure = (lookupFailure: LookupFailure | null) => {
       if (!signal.aborted) setFailure(lookupFailure);
-      await artistInfo.downloadMissingCovers({ id, name }, signal);
-    } catch {
-      if (!signal.aborted) setFailure('unavailable');
-    }
+    };
+    artistInfo
+      .refreshArtistInfo({ id, name })
+      .then(reportFailure)
+      .then(() => artistInfo.downloadMissingCovers({ id, name }, signal))
+      .catch(() => reportFailure('unavailable'));
   }, [artistInfo, id, name]);
 
   const retryLookup = useCallback(() => {
     setFailure(null);
-    void runLookup();
+    runLookup();
   }, [runLookup]);
 
   useEffect(() => {
-    void runLookup();
+    runLookup();
+    const controller = lookupController;
     const unsubscribe = network.store.subscribe((state, previousState) => {
       if (state.isOnline && !previousState.isOnline) retryLookup();
     });
     return () => {
       unsubscribe();
-      lookupController.current?.abort();
+      controller.current?.abort();
     };
   }, [network, runLookup, retryLookup]);
 
   async function selectNextMatch(): Promise<void> {
     if (id === undefined) return;
     // Cover downloads from the current source would delay the change.
-    lookupController.current?.abort();
-    const { signal } = (lookupController.current = new AbortController());
+    const signal = restartController(lookupController);
     setIsSelectingMatch(true);
     const reason = await artistInfo
       .selectNextMatch({ id, name })
@@ -78,7 +85,7 @@ export function useArtistInfo(artist: Artist | null): ArtistInfoState {
     if (reason === 'notFound') toasts.showToast({ message: translate('artistInfo.noOtherMatch') });
     else if (reason)
       toasts.showToast({ message: translate(`artistInfo.failure.${reason}`), tone: 'error' });
-    else if (!signal.aborted) void runLookup();
+    else if (!signal.aborted) runLookup();
   }
 
   return {
