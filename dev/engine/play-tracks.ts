@@ -29,6 +29,7 @@ export async function playTracks<Samples extends Float64Array | Int32Array>(
   { tracks, startMs = 0, buffer, onSamples }: PlayTracksParameters<Samples>,
 ): Promise<{ formats: SignalFormat[]; frameCount: number }> {
   const requests = tracks.map((track, loadId) => ({ ...track, loadId }));
+  const halfLength = Math.floor(buffer.length / 2);
   const formats: SignalFormat[] = [];
   const errors: TrackError[] = [];
   const unsubscribe = audioEngine.subscribe((event) => {
@@ -45,13 +46,25 @@ export async function playTracks<Samples extends Float64Array | Int32Array>(
     audioEngine.play();
     await output.waitUntilIdle();
     let frameCount = 0;
-    while (true) {
-      const chunk = await output.pullFramesInto(buffer);
-      if (errors[0]) throw errors[0];
-      if (chunk.frameCount === 0) return { formats, frameCount };
-      onSamples(buffer.subarray(0, chunk.frameCount * chunk.format.channelCount) as Samples);
+    let [currentHalf, nextHalf] = [buffer.subarray(0, halfLength), buffer.subarray(halfLength)];
+    let chunk = await output.pullFramesInto(currentHalf);
+    while (chunk.frameCount > 0 && errors.length === 0) {
       frameCount += chunk.frameCount;
+      const samples = currentHalf.subarray(
+        0,
+        chunk.frameCount * chunk.format.channelCount,
+      ) as Samples;
+      // The engine fills one half of the buffer while the caller consumes the other.
+      const nextPull = output.pullFramesInto(nextHalf);
+      try {
+        onSamples(samples);
+      } finally {
+        chunk = await nextPull;
+      }
+      [currentHalf, nextHalf] = [nextHalf, currentHalf];
     }
+    if (errors[0]) throw errors[0];
+    return { formats, frameCount };
   } finally {
     unsubscribe();
   }

@@ -1,5 +1,6 @@
 // Plays files as one gapless queue, as fast as possible, into raw interleaved samples.
 import { closeSync, openSync, readFileSync, statSync, writeFileSync } from 'node:fs';
+import { createRequire } from 'node:module';
 
 import { formatSignalBadge } from '@/lib/format-badge';
 import type { TrackRequest } from '@/ports/audio-engine';
@@ -9,9 +10,10 @@ import { createHostEngine, type HostEngine } from '../engine/host-engine';
 import { playTracks } from '../engine/play-tracks';
 import { parseRenderOptions, type RenderOptions } from './render-audio-options';
 
-const BUFFER_SAMPLE_COUNT = 1 << 18;
+const BUFFER_SAMPLE_COUNT = 1 << 19;
 
-// Tag and equalizer parsing load on demand, which keeps the start-up of a plain render short.
+/** Tag and equalizer parsing load on demand, which keeps the start-up of a plain render short. */
+const loadModule = createRequire(__filename);
 
 async function readLinearGain(
   { mediaProbe }: HostEngine,
@@ -19,9 +21,15 @@ async function readLinearGain(
   { replayGainMode }: RenderOptions,
 ): Promise<number> {
   if (replayGainMode === 'off') return 1;
-  const { readTrackMetadata } = await import('@/services/tags/read-track-metadata');
-  const { computeReplayGain } = await import('@/services/sound/replay-gain');
-  const { createNodeFileStorage } = await import('../stand-ins/node-file-storage');
+  const { readTrackMetadata } = loadModule(
+    '@/services/tags/read-track-metadata',
+  ) as typeof import('@/services/tags/read-track-metadata');
+  const { computeReplayGain } = loadModule(
+    '@/services/sound/replay-gain',
+  ) as typeof import('@/services/sound/replay-gain');
+  const { createNodeFileStorage } = loadModule(
+    '../stand-ins/node-file-storage',
+  ) as typeof import('../stand-ins/node-file-storage');
   const fileStorage = createNodeFileStorage({ musicDirectory: '.', dataDirectory: '.' });
   const { tags } = await readTrackMetadata(
     { fileStorage, mediaProbe },
@@ -31,7 +39,9 @@ async function readLinearGain(
 }
 
 async function applyEqualizer({ audioEngine }: HostEngine, equalizerPath: string): Promise<void> {
-  const { loadEqualizerText } = await import('@/services/equalizer/load-equalizer-text');
+  const { loadEqualizerText } = loadModule(
+    '@/services/equalizer/load-equalizer-text',
+  ) as typeof import('@/services/equalizer/load-equalizer-text');
   const { configuration } = await loadEqualizerText(
     readFileSync(equalizerPath, 'utf8'),
     audioEngine,

@@ -70,6 +70,12 @@ describe('lossless audio', () => {
     expect(format.source).toMatchObject({ bitDepth, durationMs: 100 });
   });
 
+  test('FLAC with an ID3v1 tag after its last frame plays in full', async () => {
+    const file = Buffer.concat([readFixture('sweep-24-bit.flac'), Buffer.from('TAG'.padEnd(128))]);
+
+    expect((await renderFiles([writeTemporaryFile('tagged.flac', file)])).frameCount).toBe(10_007);
+  });
+
   test('FLAC without a total sample count has its true duration', async () => {
     const file = readFixture('sweep-16-bit.flac').fill(0, 22, 26);
 
