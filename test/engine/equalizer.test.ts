@@ -163,6 +163,24 @@ test.each([PARAMETRIC, CURVE, createGraphic((index) => index - 4)])(
   },
 );
 
+test('every combination of graphic sliders at ±12 dB is met within 0.05 dB', async () => {
+  const { audioEngine } = createTestEngine();
+  const errorsDb = Array.from({ length: 1024 }, async (_, bits) => {
+    const configuration = createGraphic((index) => ((bits >> index) & 1 ? 12 : -12));
+    const { bands } = configuration;
+    const responseDb = await audioEngine.getFrequencyResponse(
+      configuration,
+      44_100,
+      bands.map((band) => band.freqHz),
+    );
+    return computeMaxErrorDb(
+      responseDb,
+      bands.map((band) => band.gainDb),
+    );
+  });
+  expect(Math.max(...(await Promise.all(errorsDb)))).toBeLessThan(0.05);
+});
+
 test('graphic bands below the Nyquist frequency of an 8 kHz file keep their gains', async () => {
   expect(
     await measureErrorDb(
