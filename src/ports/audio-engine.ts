@@ -49,7 +49,7 @@ export interface SignalFormat {
 export type AudioEngineEvent =
   /** The track of `loadTrack` is open. */
   | { type: 'loaded'; loadId: number; positionMs: number; format: SignalFormat }
-  /** The track of `setNextTrack` became audible. */
+  /** The track of `setNextTrack` became audible. It can be one that was replaced a moment too late. */
   | { type: 'advanced'; loadId: number; format: SignalFormat }
   /** The output was reconfigured, for example after a route change. */
   | { type: 'formatChanged'; loadId: number; format: SignalFormat }
@@ -57,9 +57,9 @@ export type AudioEngineEvent =
   | { type: 'position'; loadId: number; positionMs: number }
   /** The native side paused the engine: a disconnected route, an interruption, or DoP on a route change. */
   | { type: 'suspended'; loadId: number; positionMs: number }
-  /** The track finished and no next track followed, because none was set or it failed to open. */
+  /** The track finished and stays loaded. No next track was set, or it failed to open. */
   | { type: 'ended'; loadId: number }
-  /** `loadId` identifies the current or the next track. */
+  /** `loadId` identifies the next track, or the current one, in which case both are unloaded. */
   | { type: 'failed'; loadId: number; error: AudioError };
 
 /** Commands return at once and take effect in call order. Outcomes arrive as events. */

@@ -50,7 +50,7 @@ export interface MediaProbe {
    * Atomically writes the picture of `path` into `outputDirectory` under a name derived from the
    * picture's content, so equal pictures share one file. `path` is an audio file, whose front cover
    * wins over other picture types, or a JPEG or PNG file.
-   * Returns the file name, or `null` if there is no picture within the size limit.
+   * Returns the file name, or `null` if there is no picture of at most 32 MiB.
    */
   extractArtwork(path: string, outputDirectory: string): Promise<string | null>;
 
