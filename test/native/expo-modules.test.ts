@@ -53,3 +53,9 @@ describe.each(listModuleDirectories())('%s', (directory) => {
     expect(declaredNames).toEqual(expect.arrayContaining(findNames(source, /"(on[A-Z]\w*)"/g)));
   });
 });
+
+test('every Kotlin `Coroutine` lambda has an arrow, without which its overload is ambiguous', () => {
+  const source = readSources('modules', '.kt').join('\n');
+
+  expect(findNames(source, /("\w+")\) Coroutine \{(?![\w\s:,<>?.]*->)/g)).toEqual([]);
+});
