@@ -5,7 +5,7 @@ export interface MediaReference {
   id: string;
 }
 
-export const MEDIA_KINDS: MediaKind[] = ['song', 'album', 'artist', 'playlist'];
+const MEDIA_KINDS: MediaKind[] = ['song', 'album', 'artist', 'playlist'];
 
 /** Ids are hashes or UUIDs, so they need no escaping. */
 export function formatMediaId({ kind, id }: MediaReference): string {

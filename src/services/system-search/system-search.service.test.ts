@@ -31,6 +31,18 @@ test('indexes the songs, albums and artists of a scan', async () => {
     ]);
 });
 
+test('sends the songs last, so that a full index still has the other kinds', async () => {
+  const app = await createIndexedApp();
+  await app.services.playlists.createPlaylist('Road');
+  await app.services.systemSearch.updateIndex();
+
+  app.ports.systemSearchIndex.emitEvent({ type: 'reindexRequested' });
+  await app.services.systemSearch.updateIndex();
+
+  const kinds = new Set(app.ports.systemSearchIndex.getItems().map(({ kind }) => kind));
+  expect([...kinds]).toEqual(['playlist', 'artist', 'album', 'song']);
+});
+
 test('sends only the new items after a later scan', async () => {
   const app = await createIndexedApp();
 

@@ -13,7 +13,7 @@ import type { SearchItem, SystemSearchIndex } from '@/ports/system-search-index'
 import type { MediaKind } from '@/ports/voice-assistant';
 import { subscribeToContentChanges, type ContentSources } from '../hands-free/content-changes';
 import type { MediaLoader } from '../hands-free/media-loader';
-import { formatMediaLink, MEDIA_KINDS } from '../hands-free/media-reference';
+import { formatMediaLink } from '../hands-free/media-reference';
 import {
   localizeName,
   UNKNOWN_ALBUM,
@@ -25,6 +25,8 @@ import type { StartableService } from '../startup/startup.service';
 /** Change it together with the format of the items: each device then rebuilds its index. */
 const INDEX_TOKEN = 'format-1';
 const BATCH_SIZE = 250;
+/** Songs are last, because Android drops the items past its document limit. */
+const KINDS_BY_PRIORITY: MediaKind[] = ['playlist', 'artist', 'album', 'song'];
 
 export interface SystemSearchService extends StartableService {
   /** Sends what changed since the last update. It runs by itself at start and after each change. */
@@ -108,10 +110,8 @@ export function createSystemSearchService(dependencies: Dependencies): SystemSea
       await database.runTransaction([], clearIndexedItems);
       await systemSearchIndex.deleteAllItems();
     }
-    for (const kind of MEDIA_KINDS) {
-      await deleteStaleItems(kind);
-      await sendChangedItems(kind);
-    }
+    for (const kind of KINDS_BY_PRIORITY) await deleteStaleItems(kind);
+    for (const kind of KINDS_BY_PRIORITY) await sendChangedItems(kind);
   }
 
   const updateIndex = createCoalescedTask(() =>
