@@ -18,6 +18,15 @@ function createSimulatedCarScreen() {
   };
 }
 
+function createSimulatedVoiceAssistant() {
+  const store = createStore<{ playlistNames: string[] }>(() => ({ playlistNames: [] }));
+  return {
+    ...createSimulatedRequestChannel<VoiceRequest, VoiceReply>(),
+    store,
+    publishPlaylistNames: (playlistNames: string[]) => store.setState({ playlistNames }),
+  };
+}
+
 function createSimulatedHomeWidgets() {
   const store = createStore<{ state: WidgetState | null }>(() => ({ state: null }));
   return {
@@ -70,7 +79,7 @@ function createSimulatedSearchIndex() {
 export function createSimulatedHandsFreePorts() {
   return {
     carScreen: createSimulatedCarScreen(),
-    voiceAssistant: createSimulatedRequestChannel<VoiceRequest, VoiceReply>(),
+    voiceAssistant: createSimulatedVoiceAssistant(),
     mixModel: createSimulatedMixModel(),
     homeWidgets: createSimulatedHomeWidgets(),
     systemSearchIndex: createSimulatedSearchIndex(),

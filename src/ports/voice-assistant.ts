@@ -46,4 +46,7 @@ export interface VoiceReply {
 }
 
 /** SiriKit and App Intents on iOS; the media session's play-from-search on Android. */
-export type VoiceAssistant = RequestChannel<VoiceRequest, VoiceReply>;
+export interface VoiceAssistant extends RequestChannel<VoiceRequest, VoiceReply> {
+  /** Replaces the names that the assistant recognizes as playlists. Only Siri uses them. */
+  publishPlaylistNames(names: string[]): void;
+}

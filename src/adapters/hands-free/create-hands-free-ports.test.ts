@@ -2,7 +2,12 @@ import { createHandsFreePorts } from './create-hands-free-ports';
 
 const { platform, requestsModule, getMixModelModule } = vi.hoisted(() => ({
   platform: { OS: 'ios' },
-  requestsModule: { addListener: vi.fn(), sendReply: vi.fn(), publishCarTabs: vi.fn() },
+  requestsModule: {
+    addListener: vi.fn(),
+    sendReply: vi.fn(),
+    publishCarTabs: vi.fn(),
+    publishPlaylistNames: vi.fn(),
+  },
   getMixModelModule: vi.fn(),
 }));
 vi.mock('react-native', () => ({ Platform: platform }));
@@ -38,6 +43,18 @@ test('publishes the car titles by tab id', () => {
   createHandsFreePorts().carScreen.publishTabs([{ id: 'favorites', title: 'Favoris' }]);
 
   expect(requestsModule.publishCarTabs).toHaveBeenLastCalledWith({ favorites: 'Favoris' });
+});
+
+test.each([
+  ['ios', [[['Road']]]],
+  ['android', []],
+])('passes playlist names to the native module only on iOS: %s', (os, expectedCalls) => {
+  platform.OS = os;
+  requestsModule.publishPlaylistNames.mockClear();
+
+  createHandsFreePorts().voiceAssistant.publishPlaylistNames(['Road']);
+
+  expect(requestsModule.publishPlaylistNames.mock.calls).toEqual(expectedCalls);
 });
 
 test('asks the native module on iOS whether the model is available', async () => {

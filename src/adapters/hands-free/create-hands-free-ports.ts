@@ -3,7 +3,7 @@ import type { CarReply, CarRequest, CarScreen } from '@/ports/car-screen';
 import type { HomeWidgets, WidgetReply, WidgetRequest } from '@/ports/home-widgets';
 import type { MixModel } from '@/ports/mix-model';
 import type { SystemSearchIndex } from '@/ports/system-search-index';
-import type { VoiceReply, VoiceRequest } from '@/ports/voice-assistant';
+import type { VoiceAssistant, VoiceReply, VoiceRequest } from '@/ports/voice-assistant';
 import { getHomeWidgetsModule } from '../../../modules/home-widgets/src';
 import { getMediaRequestsModule } from '../../../modules/media-session/src';
 import { getMixModelModule } from '../../../modules/mix-model/src';
@@ -54,12 +54,21 @@ function createSystemSearchIndex(): SystemSearchIndex {
   };
 }
 
+function createVoiceAssistant(): VoiceAssistant {
+  return {
+    ...createRequestChannel<VoiceRequest, VoiceReply>('onVoiceRequest'),
+    publishPlaylistNames(names) {
+      if (Platform.OS === 'ios') getMediaRequestsModule().publishPlaylistNames(names);
+    },
+  };
+}
+
 export function createHandsFreePorts() {
   return {
     carScreen: createCarScreen(),
     homeWidgets: createHomeWidgets(),
     mixModel: createMixModel(),
     systemSearchIndex: createSystemSearchIndex(),
-    voiceAssistant: createRequestChannel<VoiceRequest, VoiceReply>('onVoiceRequest'),
+    voiceAssistant: createVoiceAssistant(),
   };
 }

@@ -201,3 +201,23 @@ test('reports a failed write instead of success', async () => {
 
   expect((await sayPhrase(app, 'I love this song')).status).toBe('failed');
 });
+
+test('tells the assistant the new name of a renamed playlist', async () => {
+  const { ports, services } = await createTestApp();
+  const { id } = await services.playlists.createPlaylist('Road');
+
+  await services.playlists.renamePlaylist(id, 'Night drive');
+
+  await expect
+    .poll(() => ports.voiceAssistant.store.getState().playlistNames)
+    .toEqual(['Night drive']);
+});
+
+test('tells the assistant the playlist names at start', async () => {
+  const app = await createTestApp();
+  await app.services.playlists.createPlaylist('Road');
+
+  const { ports } = await app.restartApp();
+
+  expect(ports.voiceAssistant.store.getState().playlistNames).toEqual(['Road']);
+});

@@ -1,3 +1,4 @@
+import { createCoalescedTask } from '@/lib/coalesced-task';
 import type { Unsubscribe } from '@/ports/subscription';
 import type { VoiceAssistant, VoiceReply, VoiceRequest } from '@/ports/voice-assistant';
 import { serveRequests } from '../hands-free/serve-requests';
@@ -13,9 +14,10 @@ interface Dependencies extends ResolverDependencies {
 }
 
 export function createVoiceService(dependencies: Dependencies): StartableService {
-  const { settings, voiceAssistant } = dependencies;
+  const { database, playlists, settings, voiceAssistant } = dependencies;
   const resolveCommand = createCommandResolver(dependencies);
-  let unsubscribe: Unsubscribe | null = null;
+  let publishedNamesJson = '';
+  let subscriptions: Unsubscribe[] = [];
 
   function createFailureReply(key: 'failed' | 'voice.tooLong'): VoiceReply {
     return { status: 'failed', message: settings.translate(`handsFree.${key}`), media: null };
@@ -30,12 +32,29 @@ export function createVoiceService(dependencies: Dependencies): StartableService
     return reply;
   }
 
+  /** Most playlist edits change no name, and Siri uploads each list that it receives. */
+  const publishChangedNames = createCoalescedTask(async () => {
+    try {
+      const names = (await playlists.listPlaylists()).map(({ name }) => name);
+      const namesJson = JSON.stringify(names);
+      if (namesJson === publishedNamesJson) return;
+      voiceAssistant.publishPlaylistNames(names);
+      publishedNamesJson = namesJson;
+    } catch (error) {
+      console.error('Publishing the playlist names failed', error);
+    }
+  });
+
   return {
     async start() {
-      unsubscribe = serveRequests(voiceAssistant, handleRequest, () =>
-        createFailureReply('failed'),
-      );
+      subscriptions = [
+        serveRequests(voiceAssistant, handleRequest, () => createFailureReply('failed')),
+        database.subscribe((topics) => {
+          if (topics.includes('playlists')) void publishChangedNames();
+        }),
+      ];
+      await publishChangedNames();
     },
-    dispose: () => unsubscribe?.(),
+    dispose: () => subscriptions.forEach((unsubscribe) => unsubscribe()),
   };
 }
