@@ -1,3 +1,4 @@
+import { clearInitialURL } from 'expo-linking';
 import { router } from 'expo-router';
 import { useEffect } from 'react';
 import { Screen } from '@/components/ui';
@@ -17,6 +18,8 @@ export function OpenLinkScreen({ path }: { path: string }) {
   const { links, settings, toasts } = useServices();
 
   useEffect(() => {
+    // iOS can recreate the phone scene in a running app, and the router would open the link again.
+    clearInitialURL();
     let message: string | undefined;
     void links.openLink(path).then((destination) => {
       if ('message' in destination) message = destination.message;
