@@ -50,6 +50,14 @@ test('deleting a cloud-only song removes it from the drive without a download', 
   expect(await app.drive.listDownloadRequests()).toEqual([]);
 });
 
+test('a deleted song does not return through its cloud-only second copy', async () => {
+  const app = await createCloudApp({ localFiles: ONE_SONG, cloudFiles: ONE_SONG });
+  await app.library.deleteTrackFiles(await app.listTrackIds());
+  await app.scan.scanLibrary();
+
+  expect(await app.listTitles()).toEqual([]);
+});
+
 test('playlists, favorites and play counts return after a sign-out and a restart', async () => {
   const app = await createCloudApp({ cloudFiles: ONE_SONG });
   const { id } = await app.getTrack('1');

@@ -2,6 +2,7 @@ import { createStore } from 'zustand/vanilla';
 import type { Database } from '@/database/database';
 import * as storageQueries from '@/database/queries/storage.queries';
 import { createTaskQueue } from '@/lib/task-queue';
+import { normalizeUnicode } from '@/lib/text-keys';
 import type { CloudDrive, CloudDriveEvent, CloudFile } from '@/ports/cloud-drive';
 import type { FileStorage } from '@/ports/file-storage';
 import type { Unsubscribe } from '@/ports/subscription';
@@ -43,6 +44,8 @@ export function createCloudService(dependencies: Dependencies): CloudService {
   }));
   const enqueueStatusCheck = createTaskQueue();
   const resolveConflicts = createConflictResolver(cloudDrive);
+  // From the last listing.
+  let cloudOnlyPaths = new Set<string>();
   let cloudOnlyCovers: string[] = [];
   let subscriptions: Unsubscribe[] = [];
 
@@ -76,8 +79,10 @@ export function createCloudService(dependencies: Dependencies): CloudService {
     const files = (await cloudDrive.listFiles()).filter(
       (file) => !HIDDEN_PATH.test(file.relativePath),
     );
-    cloudOnlyCovers = files
-      .filter((file) => file.isCloudOnly && isCoverName(file.name))
+    const cloudOnlyFiles = files.filter((file) => file.isCloudOnly);
+    cloudOnlyPaths = new Set(cloudOnlyFiles.map((file) => normalizeUnicode(file.relativePath)));
+    cloudOnlyCovers = cloudOnlyFiles
+      .filter((file) => isCoverName(file.name))
       .map((file) => file.relativePath);
     resolveConflicts(files);
     return files;
@@ -100,6 +105,7 @@ export function createCloudService(dependencies: Dependencies): CloudService {
     getDirectory,
     listFiles,
     deleteFile: (relativePath) => cloudDrive.deleteFile(relativePath),
+    isCloudOnly: (relativePath) => cloudOnlyPaths.has(normalizeUnicode(relativePath)),
   });
 
   return {

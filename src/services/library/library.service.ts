@@ -105,10 +105,12 @@ export function createLibraryService({
           const root = storageRoots.getRoot(storage);
           if (root === null) throw new Error(`No root for storage=${storage}`);
           const otherStorage = storage === 'local' ? 'cloud' : 'local';
-          const copyPath = await resolveTrackPath({ storage: otherStorage, relativePath });
+          const hasCopy =
+            storageRoots.getRoot(otherStorage)?.isCloudOnly?.(relativePath) ||
+            (await resolveTrackPath({ storage: otherStorage, relativePath })) !== null;
           await root.deleteFile(relativePath);
           // A storage switch can leave a second copy, which the next scan would add again.
-          (copyPath === null ? deletedIds : hiddenIds).push(id);
+          (hasCopy ? hiddenIds : deletedIds).push(id);
         }
       } finally {
         // Also after a failure, so that no visible row outlives its file.

@@ -14,6 +14,8 @@ export interface StorageRoot {
   listFiles(): Promise<RootFile[]>;
   /** Resolves also if the file does not exist. Rejects while the root is unavailable. */
   deleteFile(relativePath: string): Promise<void>;
+  /** Whether the last listing found the file to be cloud-only, in which case it may have no path. */
+  isCloudOnly?(relativePath: string): boolean;
 }
 
 export interface StorageRoots {
