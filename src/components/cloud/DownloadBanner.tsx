@@ -7,17 +7,18 @@ import { useTranslation } from '@/hooks/useTranslation';
 export function DownloadBanner() {
   const { cloud } = useServices();
   const { translate, formatNumber } = useTranslation();
-  const batch = useStore(cloud.store, (state) => state.batch);
+  const { batch, progressByPath } = useStore(cloud.store);
   if (batch === null) return null;
 
-  const { completedCount, totalCount } = batch;
+  const { completedCount, totalCount, activePaths } = batch;
+  const partialCount = activePaths.reduce((sum, path) => sum + (progressByPath.get(path) ?? 0), 0);
   return (
     <ProgressBanner
       label={translate('cloud.download.progress', {
         completed: formatNumber(completedCount),
         total: formatNumber(totalCount),
       })}
-      fraction={completedCount / totalCount}
+      fraction={(completedCount + partialCount) / totalCount}
       onCancel={cloud.cancelDownloads}
     />
   );

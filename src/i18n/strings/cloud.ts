@@ -55,7 +55,7 @@ export const cloud = defineStrings({
       location: 'Where your music lives',
       locationFooter: 'New imports go here. Songs in both places stay in your library.',
       usage: 'Your music',
-      local: 'On this device only',
+      local: 'On this device',
       downloaded: 'In the cloud and on this device',
       cloudOnly: 'In the cloud only',
       downloadAll: 'Download everything',
@@ -199,7 +199,7 @@ export const cloud = defineStrings({
       retry: 'Relancer le téléchargement',
       collection: { one: 'Télécharger %{count} morceau', other: 'Télécharger %{count} morceaux' },
       progress: 'Téléchargés\u00a0: %{completed} sur %{total}',
-      percent: 'Téléchargement… %{percent}',
+      percent: '%{percent} téléchargés',
       completed: { one: '%{count} morceau téléchargé', other: '%{count} morceaux téléchargés' },
       failed: {
         one: '%{count} morceau n’a pas pu être téléchargé.',
@@ -213,7 +213,7 @@ export const cloud = defineStrings({
       locationFooter:
         'Les imports arrivent ici. Les morceaux des deux emplacements restent dans la bibliothèque.',
       usage: 'Votre musique',
-      local: 'Sur cet appareil seulement',
+      local: 'Sur cet appareil',
       downloaded: 'Dans le cloud et sur cet appareil',
       cloudOnly: 'Dans le cloud seulement',
       downloadAll: 'Tout télécharger',

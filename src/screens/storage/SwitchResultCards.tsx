@@ -59,7 +59,6 @@ export function CopiedCard({ target, report }: ResultCardProps) {
       title={translate(`cloud.switch.copied.${count > 0 ? 'title' : 'noneTitle'}`, { count })}
       message={count > 0 ? translate(`cloud.switch.copied.message.${target}`, { size }) : undefined}
     >
-      <SkippedSongs {...report} />
       <Button
         label={translate(count > 0 ? 'cloud.switch.copied.keep' : 'common.done')}
         onPress={() => void storageSwitch.closeSwitch()}
@@ -78,6 +77,7 @@ export function CopiedCard({ target, report }: ResultCardProps) {
           onPress={() => void storageSwitch.copyFiles()}
         />
       )}
+      <SkippedSongs {...report} />
       <ConfirmationSheet
         isVisible={isConfirming}
         isDestructive
@@ -104,8 +104,8 @@ export function DeletedCard({ target, report }: ResultCardProps) {
       title={translate(`cloud.switch.deleted.${count > 0 ? 'title' : 'noneTitle'}`, { count })}
       message={translate('cloud.switch.deleted.message')}
     >
-      <SkippedSongs {...report} />
       <Button label={translate('common.done')} onPress={() => void storageSwitch.closeSwitch()} />
+      <SkippedSongs {...report} />
     </SwitchCardLayout>
   );
 }

@@ -10,7 +10,7 @@ export interface CloudState {
   /** The fraction received of each running download, by relative path. */
   progressByPath: Map<string, number>;
   /** The downloads that the user asked for. `null` while there are none. */
-  batch: { completedCount: number; totalCount: number } | null;
+  batch: { completedCount: number; totalCount: number; activePaths: string[] } | null;
 }
 
 export type DownloadOutcome = 'completed' | 'failed' | 'offline' | 'cancelled';

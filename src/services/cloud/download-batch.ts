@@ -19,6 +19,7 @@ const DOWNLOAD_CONCURRENCY = 2;
 interface Batch {
   trackIds: Set<string>;
   waitingTracks: Track[];
+  activePaths: Set<string>;
   failedIds: Set<string>;
   completedCount: number;
   controller: AbortController;
@@ -53,6 +54,7 @@ export function createDownloadBatch(dependencies: Dependencies) {
     const batch = activeBatch && {
       completedCount: activeBatch.completedCount,
       totalCount: activeBatch.trackIds.size,
+      activePaths: [...activeBatch.activePaths],
     };
     store.setState({ batch });
   }
@@ -69,9 +71,12 @@ export function createDownloadBatch(dependencies: Dependencies) {
 
   async function runWorker(batch: Batch): Promise<void> {
     for (let track = batch.waitingTracks.shift(); track; track = batch.waitingTracks.shift()) {
+      batch.activePaths.add(track.relativePath);
+      publishProgress();
       const outcome = await trackDownloads
         .downloadTrack(track, batch.controller.signal)
         .catch(() => 'failed');
+      batch.activePaths.delete(track.relativePath);
       if (outcome === 'completed') {
         batch.completedCount++;
         void scan.scanLibrary();
@@ -99,6 +104,7 @@ export function createDownloadBatch(dependencies: Dependencies) {
     const batch: Batch = (activeBatch ??= {
       trackIds: new Set(),
       waitingTracks: [],
+      activePaths: new Set(),
       failedIds: new Set(),
       completedCount: 0,
       controller: new AbortController(),
