@@ -1,3 +1,4 @@
+import { TAG_READ_TIMEOUT_MS } from '@/services/cloud/track-downloads';
 import { createPicture } from '../support/audio-files';
 import { ALBUM_FILES, createCloudApp } from '../support/cloud-app';
 import { getPlayback, getToast, waitForPreload, waitForStatus } from '../support/playback-app';
@@ -16,6 +17,17 @@ describe('playing a cloud-only song', () => {
     await waitForStatus(app, 'playing');
 
     expect(getPlayback(app).currentTrack).toMatchObject({ title: 'One', downloadState: 'local' });
+  });
+
+  test('starts without its tags if the scan takes too long', async () => {
+    const app = await createAlbumApp();
+    vi.spyOn(app.scan, 'scanLibrary').mockReturnValue(new Promise(() => {}));
+    const startTimer = vi.spyOn(app.ports.backgroundTimer, 'startTimer');
+    const preparation = app.cloud.prepareTrack(await app.getTrack('1'));
+    await expect.poll(() => startTimer).toHaveBeenCalled();
+    app.ports.backgroundTimer.advanceTime(TAG_READ_TIMEOUT_MS);
+
+    expect(await preparation).toMatchObject({ status: 'ready', track: { title: '1' } });
   });
 
   test('fetches the next song ahead, and no other', async () => {

@@ -3,6 +3,7 @@ import type { Database } from '@/database/database';
 import * as storageQueries from '@/database/queries/storage.queries';
 import { createTaskQueue } from '@/lib/task-queue';
 import { normalizeUnicode } from '@/lib/text-keys';
+import type { BackgroundTimer } from '@/ports/background-timer';
 import type { CloudDrive, CloudDriveEvent, CloudFile } from '@/ports/cloud-drive';
 import type { FileStorage } from '@/ports/file-storage';
 import type { Unsubscribe } from '@/ports/subscription';
@@ -10,7 +11,7 @@ import type { Toasts } from '@/stores/toast.store';
 import type { LibraryService } from '../library/library.types';
 import type { StorageRoots } from '../library/storage-roots';
 import type { NetworkService } from '../network/network.service';
-import { isCoverName } from '../scan/file-types';
+import { isCoverName, isHiddenName } from '../scan/file-types';
 import type { ScanService } from '../scan/scan.types';
 import type { SettingsService } from '../settings/settings.service';
 import type { CloudService, CloudState } from './cloud.types';
@@ -19,10 +20,8 @@ import { createFileTransfers } from './file-transfers';
 import { createConflictResolver } from './resolve-conflicts';
 import { createTrackDownloads } from './track-downloads';
 
-/** Matches a hidden file, and any file below a hidden directory such as iCloud's `.Trash`. */
-const HIDDEN_PATH = /(?:^|\/)\./;
-
 interface Dependencies {
+  backgroundTimer: BackgroundTimer;
   cloudDrive: CloudDrive;
   database: Database;
   fileStorage: FileStorage;
@@ -77,7 +76,7 @@ export function createCloudService(dependencies: Dependencies): CloudService {
       throw new Error(`Cannot list the cloud drive with availability=${availability}`);
     }
     const files = (await cloudDrive.listFiles()).filter(
-      (file) => !HIDDEN_PATH.test(file.relativePath),
+      (file) => !file.relativePath.split('/').some(isHiddenName),
     );
     const cloudOnlyFiles = files.filter((file) => file.isCloudOnly);
     cloudOnlyPaths = new Set(cloudOnlyFiles.map((file) => normalizeUnicode(file.relativePath)));

@@ -1,5 +1,6 @@
 import type { DownloadState, Track } from '@/database/library.types';
 import { getParentPath } from '@/lib/relative-paths';
+import type { BackgroundTimer } from '@/ports/background-timer';
 import type { CloudDrive } from '@/ports/cloud-drive';
 import { locateAlbum } from '../library/library-keys';
 import type { LibraryService } from '../library/library.types';
@@ -9,8 +10,8 @@ import type { ScanService } from '../scan/scan.types';
 import type { DownloadOutcome } from './cloud.types';
 import type { FileTransfers } from './file-transfers';
 
-/** Playback waits for a downloaded file's tags unless a scan or import this large is running. */
-const LONG_INDEXING_FILE_COUNT = 20;
+/** A scan can be queued behind a long scan or import, which playback must not wait for. */
+export const TAG_READ_TIMEOUT_MS = 3000;
 
 const STATES_BY_OUTCOME: Record<DownloadOutcome, DownloadState> = {
   completed: 'local',
@@ -20,6 +21,7 @@ const STATES_BY_OUTCOME: Record<DownloadOutcome, DownloadState> = {
 };
 
 interface Dependencies {
+  backgroundTimer: BackgroundTimer;
   cloudDrive: CloudDrive;
   library: LibraryService;
   network: NetworkService;
@@ -33,6 +35,7 @@ interface Dependencies {
 export type TrackDownloads = ReturnType<typeof createTrackDownloads>;
 
 export function createTrackDownloads({
+  backgroundTimer,
   cloudDrive,
   library,
   network,
@@ -64,9 +67,13 @@ export function createTrackDownloads({
 
   /** The tags hold the ReplayGain values, without which the track would start too loud. */
   async function readDownloadedTrack(track: Track): Promise<Track> {
-    const { status, totalCount } = scan.store.getState();
-    const scanResult = scan.scanLibrary();
-    if (status !== 'indexing' || totalCount < LONG_INDEXING_FILE_COUNT) await scanResult;
+    await new Promise<void>((resolve) => {
+      const cancelTimer = backgroundTimer.startTimer(TAG_READ_TIMEOUT_MS, resolve);
+      void scan.scanLibrary().then(() => {
+        cancelTimer();
+        resolve();
+      });
+    });
     return (await library.getTrack(track.id)) ?? track;
   }
 
