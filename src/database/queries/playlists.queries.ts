@@ -1,10 +1,16 @@
-import { and, eq, getTableColumns, gte, max, sql, type SQL } from 'drizzle-orm';
+import { and, count, eq, getTableColumns, gte, max, sql, type SQL } from 'drizzle-orm';
 import type { Orm } from '../database';
 import type { ListOptions, Playlist, PlaylistEntry, PlaylistItem } from '../library.types';
 import { playlistEntries, playlists } from '../schema/playlists';
 import { isVisible, tracks } from '../schema/tracks';
-import { matchesSearch, NO_LIMIT, upsertRows } from './sql-fragments';
-import { displayedArtworkPath, trackColumns } from './tracks.queries';
+import {
+  createJsonObject,
+  matchesSearch,
+  NO_LIMIT,
+  parseJsonRows,
+  upsertRows,
+} from './sql-fragments';
+import { displayedArtworkPath, trackJson } from './tracks.queries';
 
 type PlaylistRow = typeof playlists.$inferSelect;
 
@@ -12,15 +18,14 @@ const MOSAIC_TILE_COUNT = 4;
 
 const { sortKey, searchText, ...publicColumns } = getTableColumns(playlists);
 
-const visibleEntries = sql`playlistEntries join tracks on tracks.id = trackId
-  where playlistId = playlists.id and ${isVisible}`;
-
 const playlistColumns = {
   ...publicColumns,
-  trackCount: sql<number>`(select count(*) from ${visibleEntries})`,
-  durationMs: sql<number>`(select coalesce(sum(durationMs), 0) from ${visibleEntries})`,
+  trackCount: count(tracks.durationMs),
+  durationMs: sql<number>`coalesce(sum(${tracks.durationMs}), 0)`,
   artworkPaths: sql`(select json_group_array(path) from (
-    select distinct ${displayedArtworkPath} as path from ${visibleEntries} and path is not null
+    select distinct ${displayedArtworkPath} as path
+    from playlistEntries join tracks on tracks.id = trackId
+    where playlistId = playlists.id and ${isVisible} and path is not null
     order by position limit ${MOSAIC_TILE_COUNT}))`.mapWith(
     (pathsJson: string) => JSON.parse(pathsJson) as string[],
   ),
@@ -30,7 +35,10 @@ function selectPlaylists(orm: Orm, condition: SQL | undefined) {
   return orm
     .select(playlistColumns)
     .from(playlists)
+    .leftJoin(playlistEntries, eq(playlistEntries.playlistId, playlists.id))
+    .leftJoin(tracks, and(eq(tracks.id, playlistEntries.trackId), isVisible))
     .where(condition)
+    .groupBy(playlists.id)
     .orderBy(sortKey, playlists.id);
 }
 
@@ -71,12 +79,13 @@ export async function deletePlaylist(orm: Orm, playlistId: string): Promise<void
 }
 
 export async function listItems(orm: Orm, playlistId: string): Promise<PlaylistItem[]> {
-  return orm
-    .select({ entryId: playlistEntries.id, track: trackColumns })
+  const query = orm
+    .select({ itemJson: createJsonObject({ entryId: playlistEntries.id, track: trackJson }) })
     .from(playlistEntries)
     .innerJoin(tracks, eq(tracks.id, playlistEntries.trackId))
     .where(and(eq(playlistEntries.playlistId, playlistId), isVisible))
     .orderBy(playlistEntries.position);
+  return parseJsonRows(await query.values());
 }
 
 /** Returns the position of the visible entry at `index`, or `null` past the end. */

@@ -1,7 +1,8 @@
-import { and, gt, lt, sql } from 'drizzle-orm';
+import { and, getTableColumns, gt, lt, sql } from 'drizzle-orm';
 import type { Orm } from '../database';
 import { queueItems } from '../schema/queue';
 import { tracks } from '../schema/tracks';
+import { createJsonObject } from './sql-fragments';
 
 export type QueueRow = typeof queueItems.$inferSelect;
 
@@ -14,18 +15,13 @@ export interface PositionRange {
 /** Reads share the connection, so a long insert is split to let them run in between. */
 const INSERT_BATCH_ROW_COUNT = 2000;
 
-/** Maps the rows itself: it runs at launch, and Drizzle's mapping of 30,000 rows takes 200 ms. */
+/** It runs at launch, and one JSON row crosses to JavaScript much faster than 30,000 rows do. */
 export async function selectQueueRows(orm: Orm): Promise<QueueRow[]> {
-  const rows = await orm.values<[number, number, string, QueueRow['source'], number]>(
-    sql`select position, id, trackId, source, unshuffledIndex from ${queueItems} order by position`,
+  const rowJson = createJsonObject(getTableColumns(queueItems));
+  const [rowsJson] = await orm.get<[string]>(
+    sql`select json_group_array(${rowJson} order by position) from ${queueItems}`,
   );
-  return rows.map(([position, id, trackId, source, unshuffledIndex]) => ({
-    position,
-    id,
-    trackId,
-    source,
-    unshuffledIndex,
-  }));
+  return JSON.parse(rowsJson) as QueueRow[];
 }
 
 /** Replaces the rows in `range` with `rows`, except those whose track no longer exists. */

@@ -1,6 +1,7 @@
-import { and, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { and, Column, is, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 import { getSectionLetter, splitSearchWords } from '@/lib/text-keys';
+import { forEachInSlices } from '@/lib/time-slicing';
 import type { Orm } from '../database';
 import type { ListSection, ListSummary } from '../library.types';
 
@@ -15,6 +16,26 @@ const MAX_SEARCH_WORD_COUNT = 32;
 
 export function isInList(column: SQLWrapper, values: string[]): SQL {
   return sql`${column} in (select value from json_each(${JSON.stringify(values)}))`;
+}
+
+/**
+ * Builds a row as JSON text. `JSON.parse` then creates the object natively, whereas Drizzle maps
+ * each column in JavaScript, which takes 0.1 ms for a track without a JIT.
+ */
+export function createJsonObject(fields: Record<string, Column | SQL>): SQL<string> {
+  const entries = Object.entries(fields).map(([name, field]) => {
+    const isBoolean = is(field, Column) && field.dataType === 'boolean';
+    const value = isBoolean ? sql`json(iif(${field}, 'true', 'false'))` : field;
+    return sql`${sql.raw(`'${name}'`)}, ${value}`;
+  });
+  return sql<string>`json_object(${sql.join(entries, sql`, `)})`;
+}
+
+/** Parses rows whose only column is from `createJsonObject`, without blocking on a long list. */
+export async function parseJsonRows<Row>(jsonRows: unknown[][]): Promise<Row[]> {
+  const rows: Row[] = [];
+  await forEachInSlices(jsonRows, (jsonRow) => rows.push(JSON.parse(jsonRow[0] as string) as Row));
+  return rows;
 }
 
 export function matchesSearch(searchColumn: SQLWrapper, search = ''): SQL | undefined {

@@ -12,7 +12,15 @@ import { albums } from '../schema/albums';
 import { trackArtists } from '../schema/artists';
 import { playlistEntries } from '../schema/playlists';
 import { isVisible, tracks } from '../schema/tracks';
-import { getInitial, isInList, matchesSearch, NO_LIMIT, summarizeGroups } from './sql-fragments';
+import {
+  createJsonObject,
+  getInitial,
+  isInList,
+  matchesSearch,
+  NO_LIMIT,
+  parseJsonRows,
+  summarizeGroups,
+} from './sql-fragments';
 
 const {
   isRemoved,
@@ -32,7 +40,9 @@ export const displayedArtworkPath = sql<string | null>`coalesce(tracks.artworkPa
   (select fallbackArtworkPath from albums as album
     where album.id = tracks.albumId and album.artworkPath is null))`;
 
-export const trackColumns = { ...publicColumns, artworkPath: displayedArtworkPath };
+export const trackJson = createJsonObject({ ...publicColumns, artworkPath: displayedArtworkPath });
+
+const selectTracks = (orm: Orm) => orm.select({ trackJson }).from(tracks);
 
 /** Restricts `query`, a selection from `tracks`, to the visible matches in `collection`. */
 function filterTracks<Query extends SQLiteSelect>(
@@ -89,7 +99,9 @@ export async function listTracks(
   collection: TrackCollection,
   options: ListOptions = {},
 ): Promise<Track[]> {
-  return selectPage(orm.select(trackColumns).from(tracks).$dynamic(), collection, options);
+  return parseJsonRows(
+    await selectPage(selectTracks(orm).$dynamic(), collection, options).values(),
+  );
 }
 
 export async function listTrackIds(
@@ -127,20 +139,17 @@ export async function getTrackSummary(
 }
 
 export async function getTracks(orm: Orm, trackIds: string[]): Promise<Track[]> {
-  const rows = await orm
-    .select(trackColumns)
-    .from(tracks)
-    .where(and(isInList(tracks.id, trackIds), isVisible));
+  const query = selectTracks(orm).where(and(isInList(tracks.id, trackIds), isVisible));
+  const rows = await parseJsonRows<Track>(await query.values());
   const tracksById = new Map(rows.map((track) => [track.id, track]));
   return trackIds.flatMap((trackId) => tracksById.get(trackId) ?? []);
 }
 
 export async function listRemovedTracks(orm: Orm): Promise<Track[]> {
-  return orm
-    .select(trackColumns)
-    .from(tracks)
+  const query = selectTracks(orm)
     .where(and(eq(isRemoved, true), eq(isMissing, false)))
     .orderBy(sortKey, tracks.id);
+  return parseJsonRows(await query.values());
 }
 
 export async function updateTracks(
