@@ -29,7 +29,7 @@ const BATCH_SIZE = 250;
 const KINDS_BY_PRIORITY: MediaKind[] = ['playlist', 'artist', 'album', 'song'];
 
 export interface SystemSearchService extends StartableService {
-  /** Sends what changed since the last update. It runs by itself at start and after each change. */
+  /** Sends what changed since the last update. It runs by itself after the launch scan and each change. */
   updateIndex(): Promise<void>;
 }
 
@@ -40,9 +40,11 @@ interface Dependencies extends ContentSources {
 
 /** A batch is recorded after the system accepts it, so an interrupted update resumes. */
 export function createSystemSearchService(dependencies: Dependencies): SystemSearchService {
-  const { database, mediaLoader, settings, systemSearchIndex } = dependencies;
+  const { database, mediaLoader, scan, settings, systemSearchIndex } = dependencies;
   const { translate } = settings;
   let isReindexRequested = false;
+  /** Comparing 25,000 songs occupies the database for over 100 ms, so a playlist edit omits it. */
+  let isLibraryCurrent = false;
   let isDisposed = false;
   let subscriptions: Unsubscribe[] = [];
 
@@ -107,28 +109,45 @@ export function createSystemSearchService(dependencies: Dependencies): SystemSea
     if (isDisposed || !(await systemSearchIndex.isIndexAvailable())) return;
     if (!(await isRecordValid())) {
       isReindexRequested = false;
+      isLibraryCurrent = false;
       await database.runTransaction([], clearIndexedItems);
       await systemSearchIndex.deleteAllItems();
     }
-    for (const kind of KINDS_BY_PRIORITY) await deleteStaleItems(kind);
-    for (const kind of KINDS_BY_PRIORITY) await sendChangedItems(kind);
+    const kinds: MediaKind[] = isLibraryCurrent ? ['playlist'] : KINDS_BY_PRIORITY;
+    isLibraryCurrent = true;
+    for (const kind of kinds) await deleteStaleItems(kind);
+    for (const kind of kinds) await sendChangedItems(kind);
   }
 
-  const updateIndex = createCoalescedTask(() =>
-    sendChanges().catch((error: unknown) => console.error('Search index update failed', error)),
+  const runUpdate = createCoalescedTask(() =>
+    sendChanges().catch((error: unknown) => {
+      isLibraryCurrent = false;
+      console.error('Search index update failed', error);
+    }),
   );
+
+  function updateIndex(): Promise<void> {
+    isLibraryCurrent = false;
+    return runUpdate();
+  }
 
   return {
     updateIndex,
     async start() {
       subscriptions = [
-        subscribeToContentChanges(dependencies, ['library', 'playlists'], updateIndex),
+        subscribeToContentChanges(dependencies, ['library', 'playlists'], ({ isPlaylistEdit }) =>
+          isPlaylistEdit ? runUpdate() : updateIndex(),
+        ),
+        // The first update follows the launch scan, so that it does not delay the first screen's reads.
+        scan.store.subscribe((state, previousState) => {
+          if (state.hasScanned && !previousState.hasScanned) void updateIndex();
+        }),
         systemSearchIndex.subscribe(() => {
           isReindexRequested = true;
           void updateIndex();
         }),
       ];
-      void updateIndex();
+      if (scan.store.getState().hasScanned) void updateIndex();
     },
     async dispose() {
       isDisposed = true;
