@@ -3,9 +3,11 @@ import { join } from 'node:path';
 
 import { describe, expect, test } from 'vitest';
 
+import { encodeDff } from '../../dev/encoders/dsd-files';
 import { createHostMediaProbe } from '../../dev/engine/host-media-probe';
 import { getFixturePath, LOSSLESS_FIXTURES, LOSSY_FIXTURES } from '../fixtures/audio/catalog';
 import { type AudioFileOptions, createAudioFile, createPicture } from '../support/audio-files';
+import { concatBytes, encodeBigEndian, encodeLittleEndian } from '../support/audio-files/bytes';
 import { createTemporaryDirectory } from '../support/cleanup';
 import { writeTemporaryFile } from './engine-harness';
 
@@ -68,6 +70,17 @@ describe('probeFile', () => {
     });
   });
 
+  test('reads the title in the DIIN chunk of a DFF file without an ID3 tag', async () => {
+    const createChunk = (id: string, body: Buffer) =>
+      concatBytes(id, encodeBigEndian(body.length, 8), body);
+    const information = createChunk('DIIN', createChunk('DITI', concatBytes([0, 0, 0, 4], 'Aria')));
+    const file = concatBytes(encodeDff({ channels: [new Uint8Array(100)] }), information);
+
+    expect(await mediaProbe.probeFile(writeTemporaryFile('master.dff', file))).toMatchObject({
+      tags: [{ key: 'title', value: 'Aria' }],
+    });
+  });
+
   test('returns the cause for an unreadable file', async () => {
     expect(await mediaProbe.probeFile(getFixturePath('encrypted.m4a'))).toMatchObject({
       isReadable: false,
@@ -82,6 +95,48 @@ describe('extractArtwork', () => {
 
     expect(
       await extractPicture(writeAudio(format, { picture, backPicture: createPicture('back') })),
+    ).toEqual(picture);
+  });
+
+  test.each(['mp3', 'flac', 'dsf', 'dff'])(
+    'ignores a misspelled media type in %s',
+    async (format) => {
+      const picture = createPicture('front');
+      const file = createAudioFile(format, { picture });
+      file.write('Image/P-G', file.indexOf('image/png'));
+
+      expect(await extractPicture(writeTemporaryFile('audio', file))).toEqual(picture);
+    },
+  );
+
+  test.each(['flac', 'ogg', 'opus'])('reads the legacy COVERART comment of %s', async (format) => {
+    const picture = createPicture('legacy');
+
+    expect(
+      await extractPicture(
+        writeAudio(format, { customTags: { COVERART: picture.toString('base64') } }),
+      ),
+    ).toEqual(picture);
+  });
+
+  test('reads the cover in the APEv2 tag of an MP3 file', async () => {
+    const picture = createPicture('ape');
+    const value = concatBytes('cover.png\0', picture);
+    const item = concatBytes(
+      encodeLittleEndian(value.length, 4),
+      [2, 0, 0, 0],
+      'Cover Art (Front)\0',
+      value,
+    );
+    const footer = concatBytes(
+      'APETAGEX',
+      ...[2000, item.length + 32, 1, 0, 0, 0].map((field) => encodeLittleEndian(field, 4)),
+    );
+
+    expect(
+      await extractPicture(
+        writeTemporaryFile('audio', concatBytes(createAudioFile('mp3'), item, footer)),
+      ),
     ).toEqual(picture);
   });
 
