@@ -1,3 +1,4 @@
+import { cpSync, utimesSync } from 'node:fs';
 import { writeAudioFile } from '../support/audio-files';
 import { createLibraryApp } from '../support/library-app';
 
@@ -115,4 +116,53 @@ test('announces the new id of a moved file, and no removal', async () => {
     { type: 'trackIdsChanged', changes: [{ previousId: app.songId, id }] },
     { type: 'indexingFinished' },
   ]);
+});
+
+test('user data follows a moved file, not another edition that takes over its path', async () => {
+  const app = await createAppWithUserData();
+
+  app.movePath('A', 'Older edition');
+  writeAudioFile(app.getPath('A/song.flac'), { ...SONG, sampleRate: 96_000 });
+  await app.scan.scanLibrary();
+
+  expect(await app.listPlaylistTracks()).toMatchObject([
+    { relativePath: 'Older edition/song.flac' },
+  ]);
+});
+
+test('user data follows a file that is copied before one scan and deleted before the next', async () => {
+  const app = await createAppWithUserData();
+
+  cpSync(app.getPath('A'), app.getPath('B'), { recursive: true });
+  await app.scan.scanLibrary();
+  app.deletePath('A');
+  await app.scan.scanLibrary();
+
+  expect(await app.listPlaylistTracks()).toMatchObject([
+    { relativePath: 'B/song.flac', isFavorite: true, playCount: 1 },
+  ]);
+});
+
+test('a queue item follows a file that is copied before one scan and deleted before the next', async () => {
+  const app = await createAppWithUserData();
+  app.playback.addToQueue([app.songId]);
+
+  cpSync(app.getPath('A'), app.getPath('B'), { recursive: true });
+  await app.scan.scanLibrary();
+  app.deletePath('A');
+  await app.scan.scanLibrary();
+
+  const { id } = await app.getTrack('Song');
+  expect(app.playback.store.getState().queue.items).toMatchObject([{ trackId: id }]);
+});
+
+test('an untagged file with the name and size of a deleted one inherits nothing later', async () => {
+  const app = await createAppWithUserData({});
+
+  utimesSync(writeAudioFile(app.getPath('B/song.flac')), 0, 0);
+  await app.scan.scanLibrary();
+  app.deletePath('A');
+  await app.scan.scanLibrary();
+
+  expect(await app.listPlaylistTracks()).toEqual([]);
 });

@@ -67,7 +67,11 @@ export function createIndexer(dependencies: Dependencies): Indexer {
       plan,
       isInherited: (trackId) => loadedMatcher?.isTaken(trackId) ?? false,
       async indexBatch(files) {
-        const matcher = (loadedMatcher ??= await loadMovedFileMatcher(database.orm, absentIds));
+        const matcher = (loadedMatcher ??= await loadMovedFileMatcher(
+          database.orm,
+          absentIds,
+          plan.filesToIndex,
+        ));
         const changes = await artworkStore.addArtwork(async (extractArtwork) => {
           const results = await readFiles(dependencies, files, extractArtwork);
           await yieldToEventLoop();

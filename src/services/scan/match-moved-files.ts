@@ -12,6 +12,8 @@ export interface MovedFileMatcher {
   isTaken(trackId: string): boolean;
 }
 
+type FileStat = Pick<IndexedRow, 'sizeBytes' | 'modifiedAt'>;
+
 const COMPARED_COLUMNS = [
   'relativePath',
   'sizeBytes',
@@ -63,9 +65,16 @@ function countEqualColumns(left: IndexedRow, right: IndexedRow): number {
   return COMPARED_COLUMNS.filter((column) => left[column] === right[column]).length;
 }
 
+/** Equal before and after a move or a rename. */
+function createStatKey({ sizeBytes, modifiedAt }: FileStat): string {
+  return `${sizeBytes}:${modifiedAt}`;
+}
+
+/** `pendingFiles` are the files that the scan has yet to index. */
 export async function loadMovedFileMatcher(
   orm: Orm,
   absentIds: string[],
+  pendingFiles: FileStat[] = [],
 ): Promise<MovedFileMatcher> {
   const availableRows = new Map<string, IndexedRow>();
   const rowsByKey = new Map<string, Set<IndexedRow>>();
@@ -79,6 +88,13 @@ export async function loadMovedFileMatcher(
     await yieldToEventLoop();
   }
 
+  const pendingStatKeys = new Set(absentIds.length > 0 ? pendingFiles.map(createStatKey) : []);
+
+  /** A row whose file was only moved waits for that file, whatever is indexed before it. */
+  function isReservedForOtherFile(candidate: IndexedRow, row: IndexedRow): boolean {
+    return candidate.sizeBytes !== row.sizeBytes && pendingStatKeys.has(createStatKey(candidate));
+  }
+
   function findBestMatch(row: IndexedRow): IndexedRow | null {
     let bestMatch: IndexedRow | null = null;
     let bestScore = -1;
@@ -86,6 +102,7 @@ export async function loadMovedFileMatcher(
       let candidateCount = 0;
       for (const candidate of rowsByKey.get(key) ?? []) {
         if (++candidateCount > MAX_CANDIDATE_COUNT) break;
+        if (isReservedForOtherFile(candidate, row)) continue;
         const score = canBeSameRecording(candidate, row) ? countEqualColumns(candidate, row) : -1;
         if (score > bestScore) [bestMatch, bestScore] = [candidate, score];
       }

@@ -3,6 +3,7 @@ import type { Device } from '@/ports/device';
 import type { Unsubscribe } from '@/ports/subscription';
 import { BATCH_SIZE } from '../library/change-tracks';
 import type { Indexer, IndexingSession } from './indexer';
+import { mergeCopiedTracks } from './merge-copied-tracks';
 import {
   hideAbsentTracks,
   updateCovers,
@@ -49,6 +50,7 @@ export function createScanService(dependencies: Dependencies): ScanService {
 
     await updateCovers(dependencies, filesWithNewCover);
     // After indexing, because until then an absent row may still be inherited by a moved file.
+    await mergeCopiedTracks(dependencies, session);
     await hideAbsentTracks(dependencies, session, 'local');
     await hideAbsentTracks(dependencies, session, 'cloud');
     await artworkStore.deleteUnreferencedArtwork();
