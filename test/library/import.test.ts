@@ -61,6 +61,31 @@ test('keeps the structure of a directory and copies its cover', async () => {
   expect(await app.library.listAlbums()).toMatchObject([{ artworkPath: expect.any(String) }]);
 });
 
+test('keeps two albums apart whose directories have one name', async () => {
+  const app = await createLibraryApp();
+  for (const [index, artist] of ['Ann', 'Bo'].entries()) {
+    const source = createSourceDirectory({ [`Hits/${artist}.flac`]: { artist, album: 'Hits' } });
+    writeFileWithParents(path.join(source, 'Hits/cover.png'), createPicture(index));
+    await app.importDirectory(path.join(source, 'Hits'));
+  }
+
+  const albums = await app.library.listAlbums();
+
+  expect(albums.map((album) => album.artist)).toEqual(['Ann', 'Bo']);
+  expect(albums[0].artworkPath).not.toBe(albums[1].artworkPath);
+});
+
+test.each([
+  ['another song', { 'Blue/CD1/a.flac': {}, 'Blue/CD1/b.flac': {} }, 'Blue/CD1/b.flac'],
+  ['only another disc', { 'Blue/CD2/b.flac': {} }, 'Blue/CD2/b.flac'],
+])('adds to a directory that is imported again with %s', async (_description, files, newPath) => {
+  const app = await createLibraryApp({ 'Blue/CD1/a.flac': {} });
+
+  await app.importDirectory(path.join(createSourceDirectory(files), 'Blue'));
+
+  expect(listFilePaths(app.musicDirectory)).toEqual(['Blue/CD1/a.flac', newPath]);
+});
+
 test('lists skipped files grouped by reason', async () => {
   const app = await createLibraryApp();
   const source = createSourceDirectory();

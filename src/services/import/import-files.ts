@@ -9,6 +9,7 @@ import { createTrackId } from '../library/library-keys';
 import type { StorageRoots } from '../library/storage-roots';
 import type { Indexer, IndexingSession } from '../scan/indexer';
 import type { AudioFile } from '../scan/list-roots';
+import { chooseDirectories } from './choose-directories';
 import { createDuplicateFinder } from './duplicate-finder';
 import type { ImportResult } from './import.types';
 import { createRootWriter } from './root-writer';
@@ -117,7 +118,7 @@ export async function importFiles(
   if (result.outcome !== 'completed') return;
   indexer.store.setState({ status: 'indexing', indexedCount: 0, totalCount: sources.length });
   reportProgress(0);
-  for (const batch of splitIntoBatches(sources, BATCH_SIZE)) {
+  for (const batch of splitIntoBatches(await chooseDirectories(sources, files), BATCH_SIZE)) {
     if (result.outcome === 'completed') await importBatch(batch);
   }
 }
