@@ -94,6 +94,12 @@ test('ignores hidden files, AppleDouble files and hidden directories', async () 
   expect(await app.listTitles()).toEqual(['track']);
 });
 
+test('indexes a file and a directory whose names start with an ellipsis', async () => {
+  const app = await createLibraryApp({ '...And Then/...Again.flac': {} });
+
+  expect(await app.listTitles()).toEqual(['...Again']);
+});
+
 test('skips a directory past the depth limit and indexes the rest', async () => {
   const deepestDirectory = 'd/'.repeat(MAX_DIRECTORY_DEPTH);
   const app = await createLibraryApp({

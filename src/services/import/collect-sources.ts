@@ -17,9 +17,10 @@ export interface ImportSources {
   skippedFiles: SkippedFile[];
 }
 
-/** A provider's display name can hold separators, and the scan ignores a name with a leading dot. */
+/** A provider's display name can hold separators, and the scan ignores a hidden name. */
 function toSafeName(name: string): string {
-  return name.replace(/[/\\]/g, '_').replace(/^\.|^$/, '_');
+  const flatName = name.replace(/[/\\]/g, '_');
+  return flatName === '' || isHiddenName(flatName) ? `_${flatName.slice(1)}` : flatName;
 }
 
 /** Expands the picked entries, keeping the name and the structure of each directory. */

@@ -4,9 +4,9 @@ import { getExtension } from '@/lib/relative-paths';
 
 const COVER_FILE_NAME = /^(?:cover|folder)\.(?:jpe?g|png)$/i;
 
-/** Includes AppleDouble files, such as `._track.flac`. */
+/** Includes AppleDouble files, such as `._track.flac`. A leading ellipsis is part of a title. */
 export function isHiddenName(name: string): boolean {
-  return name.startsWith('.');
+  return name.startsWith('.') && !name.startsWith('...');
 }
 
 export function isCoverName(name: string): boolean {
