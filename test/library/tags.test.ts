@@ -71,6 +71,12 @@ test('takes the individual artists of a joint credit from ARTISTS', async () => 
   expect(await listArtistNames(app)).toEqual(['Ella', 'Louis']);
 });
 
+test('takes the first of several ID3v2.3 titles that a NUL separates', async () => {
+  const track = await scanFile('song.mp3', { id3Version: 3, title: ['First', 'Second'] });
+
+  expect(track.title).toBe('First');
+});
+
 test('merges spellings of one artist under the most frequent', async () => {
   const app = await createLibraryApp({
     'a.flac': { artist: 'Björk' },

@@ -33,6 +33,11 @@ export async function parseTags(
   return TAG_FORMAT_PRIORITY.map((tagFormat) =>
     (native[tagFormat] ?? [])
       .filter(({ value }) => typeof value === 'string' || typeof value === 'number')
-      .map(({ id, value }) => ({ key: id, value: String(value) })),
+      // Taggers also separate values with a NUL in ID3v2.3, which the parser splits only in some frames.
+      .flatMap(({ id, value }) =>
+        String(value)
+          .split('\0')
+          .map((text) => ({ key: id, value: text })),
+      ),
   ).filter((tags) => tags.length > 0);
 }
