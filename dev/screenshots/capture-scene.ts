@@ -12,10 +12,16 @@ import type { Scene } from './scene';
 export interface Capture {
   /** `<feature>/<scene>.<language>.<width>` */
   label: string;
-  scene: Scene;
-  language: Language;
   viewport: { width: number; height: number };
   outputPath: string;
+}
+
+/** The captures that share one launch of the app. */
+export interface SceneRun {
+  scene: Scene;
+  language: Language;
+  /** By ascending size, so that a list scrolled to its end stays there. */
+  captures: Capture[];
 }
 
 export interface CaptureResult {
@@ -24,10 +30,12 @@ export interface CaptureResult {
 }
 
 const ACTION_TIMEOUT_MS = 20_000;
+/** Reduced motion keeps the frames still, and Reanimated reports it in development. */
+const EXPECTED_WARNING = 'Reduced motion setting is enabled';
 const STABLE_FRAME_ATTEMPT_COUNT = 6;
 const STABLE_FRAME_INTERVAL_MS = 250;
 
-/** Repeats until two frames are equal. An endless animation, such as level bars, uses every attempt. */
+/** Repeats until two frames are equal. An endless animation, such as a spinner, uses every attempt. */
 async function saveStableFrame(page: Page, outputPath: string): Promise<void> {
   await getAppFrame(page).waitForFunction(() => {
     // Images load lazily, so one that is hidden or outside the window may never complete.
@@ -48,18 +56,24 @@ async function saveStableFrame(page: Page, outputPath: string): Promise<void> {
   }
 }
 
-/** Captures one variant of a scene, with its own server, data directory and browser context. */
+/** Captures a scene in one language, with its own server, data directory and browser context. */
 export async function captureScene(
   browser: Browser,
   metroProxy: MetroProxy,
-  { scene, language, viewport, outputPath }: Capture,
+  { scene, language, captures }: SceneRun,
 ): Promise<CaptureResult> {
   const dataDirectory = await mkdtemp(path.join(tmpdir(), 'clarino-screenshot-'));
   const showsPanel = scene.showsPanel ?? false;
   const server = await startPreviewServer({ port: 0, dataDirectory, metroProxy, showsPanel });
-  const page = await browser.newPage({ viewport, locale: language, deviceScaleFactor: 2 });
+  const page = await browser.newPage({
+    viewport: captures[0]!.viewport,
+    locale: language,
+    deviceScaleFactor: 2,
+    reducedMotion: 'reduce',
+  });
   page.setDefaultTimeout(ACTION_TIMEOUT_MS);
   const problems = collectPageProblems(page, server.url);
+  const listProblems = () => problems.filter((problem) => !problem.includes(EXPECTED_WARNING));
   try {
     await server.resetData(scene.dataPreset ?? 'sampleLibrary');
     await launchApp(page, server.url, scene);
@@ -69,12 +83,15 @@ export async function captureScene(
     );
     const translator = createTranslator(language);
     await scene.setUp?.({ ...driver, ...translator, page, dataDirectory, musicDirectory });
-    await saveStableFrame(page, outputPath);
-    return { isComplete: true, problems };
+    for (const { viewport, outputPath } of captures) {
+      await page.setViewportSize(viewport);
+      await saveStableFrame(page, outputPath);
+    }
+    return { isComplete: true, problems: listProblems() };
   } catch (error) {
     // The picture shows how far the scene got.
-    await page.screenshot({ path: outputPath });
-    return { isComplete: false, problems: [...problems, String(error)] };
+    for (const { outputPath } of captures) await page.screenshot({ path: outputPath });
+    return { isComplete: false, problems: [...listProblems(), String(error)] };
   } finally {
     await page.close();
     await server.closeServer();

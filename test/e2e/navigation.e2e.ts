@@ -23,7 +23,7 @@ test('a tour of every tab and player screen logs nothing and contacts no other h
   await openTab('settings');
   await findText(translate('settings.rescan')).waitFor();
   await pressButton(new RegExp(`^${translate('player.nowPlaying')}`));
-  await pressButton(translate('player.queue.button'));
+  await pressButton(translate('player.queue.title'));
   await findText(translate('player.queue.clear')).waitFor();
   await goBack();
   await pressButton(translate('player.equalizer'));

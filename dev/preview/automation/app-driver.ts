@@ -14,6 +14,8 @@ export interface LaunchOptions {
   beforeStart?: AppFunction;
   /** Set it to false if startup or the first scan will not finish. */
   waitsForScan?: boolean;
+  /** The phone's font size setting. The default is 1. */
+  fontScale?: number;
 }
 
 export interface AppDriver {
@@ -70,13 +72,18 @@ export async function waitForStartup(page: Page, waitsForScan = true): Promise<v
 export async function launchApp(
   page: Page,
   serverUrl: string,
-  { path = '/', beforeStart, waitsForScan }: LaunchOptions = {},
+  { path = '/', beforeStart, waitsForScan, fontScale = 1 }: LaunchOptions = {},
 ): Promise<void> {
   // tsx wraps named functions in this helper, and serialized functions keep the calls.
   await page.addInitScript('window.__name = (target) => target;');
   if (beforeStart) {
     await page.addInitScript(
       `addEventListener('previewappcreated', () => (${beforeStart})(window.previewApp));`,
+    );
+  }
+  if (fontScale !== 1) {
+    await page.addInitScript(
+      `addEventListener('previewappcreated', () => window.previewApp.simulateFontScale(${fontScale}));`,
     );
   }
   await page.goto(serverUrl + path, { timeout: LAUNCH_TIMEOUT_MS });

@@ -5,6 +5,7 @@ import { createRealTimeTimer } from '../../stand-ins/simulated-timers';
 import { startAudioPlayer } from '../audio/audio-player';
 import type { RemotePorts } from '../server/app-session';
 import { createBrowserFilePicker } from './browser-file-picker';
+import { simulateFontScale } from './font-scale';
 import { connectRemotePorts } from './remote-ports';
 
 /** The running app, as the panel, the scenes and the end-to-end tests see it. */
@@ -30,7 +31,7 @@ async function createPreviewApp() {
     clipboard: { readText: () => navigator.clipboard.readText() },
     filePicker: createBrowserFilePicker(nodePorts.fileStorage),
   };
-  return { ports, services: createServices(ports), router, audioPlayer };
+  return { ports, services: createServices(ports), router, audioPlayer, simulateFontScale };
 }
 
 /** Resolves as soon as the services exist; they start in the background, as on the phone. */

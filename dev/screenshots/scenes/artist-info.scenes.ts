@@ -13,7 +13,7 @@ async function openBiography(context: SceneContext, artistName = 'Northfold Arra
 }
 
 export const scenes: Scene[] = [
-  { name: 'biography', setUp: (context) => openBiography(context) },
+  { name: 'biography', path: '/artists', setUp: (context) => openBiography(context) },
   {
     name: 'biography-expanded',
     async setUp(context) {

@@ -156,6 +156,16 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: 'signal-path',
+    async setUp(context) {
+      await context.runInApp(({ services, ports }) => {
+        ports.audioRouteMonitor.connectDevice('usbDac');
+        services.equalizer.selectPreset('warm');
+      });
+      await openSignalPath(context, 'Après la pluie');
+    },
+  },
+  {
     name: 'signal-path-dsd',
     async setUp(context) {
       await connectDac(context, false);

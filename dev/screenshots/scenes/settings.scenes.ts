@@ -41,6 +41,16 @@ export const scenes: Scene[] = [
     setUp: (context) => findText(context, context.translate('settings.about.title')).click(),
   },
   {
+    name: 'crash',
+    async setUp(context) {
+      await context.runInApp(({ services }) => {
+        // React throws, and logs the error, when it renders an object as text.
+        services.toasts.showToast({ message: {} as string });
+      });
+      await findText(context, context.translate('ui.crash.title')).waitFor();
+    },
+  },
+  {
     name: 'database-unreadable',
     setUp: ({ runInApp }) =>
       runInApp(({ services }) => services.startup.store.setState({ status: 'databaseUnreadable' })),
