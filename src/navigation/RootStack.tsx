@@ -1,10 +1,9 @@
 import { Stack, useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
 import { OverlayHost } from '@/components/ui';
 import { useSetting } from '@/hooks/useSetting';
 import { useBottomBarsHeight } from './useBottomBarsHeight';
-
-const MODAL_OPTIONS = { presentation: 'fullScreenModal', animation: 'slide_from_bottom' } as const;
 
 function RootScreenLayout({ routeName, children }: { routeName: string; children: ReactNode }) {
   const isFocused = useIsFocused();
@@ -21,6 +20,10 @@ function RootScreenLayout({ routeName, children }: { routeName: string; children
 
 export function RootStack() {
   const isFirstRun = useSetting('storageMode') === null;
+  const modalOptions = {
+    presentation: 'fullScreenModal',
+    animation: useReducedMotion() ? 'fade' : 'slide_from_bottom',
+  } as const;
   return (
     <Stack
       screenOptions={{ headerShown: false }}
@@ -33,13 +36,13 @@ export function RootStack() {
         <Stack.Screen
           name="now-playing"
           options={{
-            ...MODAL_OPTIONS,
+            ...modalOptions,
             presentation: 'transparentModal',
             contentStyle: { backgroundColor: 'transparent' },
           }}
         />
-        <Stack.Screen name="queue" options={MODAL_OPTIONS} />
-        <Stack.Screen name="equalizer" options={MODAL_OPTIONS} />
+        <Stack.Screen name="queue" options={modalOptions} />
+        <Stack.Screen name="equalizer" options={modalOptions} />
         <Stack.Screen name="artist-sources" />
       </Stack.Protected>
       <Stack.Protected guard={isFirstRun}>

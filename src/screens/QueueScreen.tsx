@@ -13,7 +13,8 @@ const MIN_FULL_TITLE_WIDTH = 360;
 export function QueueScreen() {
   const { playback } = useServices();
   const { translate } = useTranslation();
-  const isNarrow = useWindowDimensions().width < MIN_FULL_TITLE_WIDTH;
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < MIN_FULL_TITLE_WIDTH;
   const currentTrack = usePlayback((state) => state.currentTrack);
   const canClear = usePlayback(({ queue }) => queue.currentIndex < queue.items.length - 1);
 

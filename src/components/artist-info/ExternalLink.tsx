@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { Linking, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Icon, Text, Touchable } from '@/components/ui';
+import { useOpenUrl } from '@/hooks/useOpenUrl';
 import { sizes, spacing, type ColorName } from '@/theme';
 
 interface ExternalLinkProps {
@@ -11,13 +12,9 @@ interface ExternalLinkProps {
 }
 
 export function ExternalLink({ label, url, color, logo }: ExternalLinkProps) {
+  const openUrl = useOpenUrl();
   return (
-    <Touchable
-      role="link"
-      aria-label={label}
-      onPress={() => void Linking.openURL(url)}
-      style={styles.link}
-    >
+    <Touchable role="link" aria-label={label} onPress={() => openUrl(url)} style={styles.link}>
       {logo}
       <Text variant="caption" color={color} style={styles.label}>
         {label}

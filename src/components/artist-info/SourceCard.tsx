@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button, Card, Icon, Text, TextField } from '@/components/ui';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useSaveAction } from '@/hooks/useSaveAction';
 import { useServices } from '@/hooks/useServices';
 import { useTranslation } from '@/hooks/useTranslation';
@@ -47,6 +48,7 @@ export function SourceCard({ sourceName, initialCredentials }: SourceCardProps) 
   const [resultKey, setResultKey] = useState<TranslationKey | null>(null);
   const { title, helpUrl, credentialNames, needsCredentials } = SOURCE_FORMS[sourceName];
   const resultColor = resultKey === SUCCESS_KEY ? 'success' : 'error';
+  useAnnouncement(resultKey && translate(resultKey));
 
   function changeCredential(name: CredentialName, text: string): void {
     setCredentials({ ...credentials, [name]: text });
@@ -113,13 +115,7 @@ export function SourceCard({ sourceName, initialCredentials }: SourceCardProps) 
             size={18}
             color={resultColor}
           />
-          <Text
-            role="alert"
-            aria-live="polite"
-            variant="caption"
-            color={resultColor}
-            style={styles.resultText}
-          >
+          <Text role="alert" variant="caption" color={resultColor} style={styles.resultText}>
             {translate(resultKey)}
           </Text>
         </View>

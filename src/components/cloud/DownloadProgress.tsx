@@ -1,6 +1,6 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
-import { Text } from '@/components/ui';
+import { REDUCED_MAX_FONT_SCALE, Text } from '@/components/ui';
 import type { Track } from '@/database/library.types';
 import { useTranslation } from '@/hooks/useTranslation';
 import { colors, spacing } from '@/theme';
@@ -18,7 +18,7 @@ export function DownloadProgress({ track }: { track: Track }) {
 
   return (
     <View style={styles.progress}>
-      <Text variant="monoSmall" color="cyan" maxFontSizeMultiplier={1.4}>
+      <Text variant="monoSmall" color="cyan" maxFontSizeMultiplier={REDUCED_MAX_FONT_SCALE}>
         {translate('ui.percent', { count: Math.floor(fraction * 100) })}
       </Text>
       <Svg width={SIZE} height={SIZE} style={styles.ring}>

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { Card, IconButton, SegmentedControl, Text } from '@/components/ui';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useServices } from '@/hooks/useServices';
 import { useTranslation } from '@/hooks/useTranslation';
 import type { EqualizerBand } from '@/ports/audio-engine';
@@ -21,6 +22,7 @@ interface BandEditorProps {
 export function BandEditor({ band, bandIndex, bandCount, ranges, onSelectBand }: BandEditorProps) {
   const { equalizer } = useServices();
   const { translate } = useTranslation();
+  const isLargeText = useIsLargeText();
   const title = translate('equalizer.band', { number: bandIndex + 1 });
   const buttonProps = { variant: 'plain', iconSize: 20, color: 'textSecondary' } as const;
 
@@ -32,7 +34,11 @@ export function BandEditor({ band, bandIndex, bandCount, ranges, onSelectBand }:
   return (
     <Card style={styles.card}>
       <View style={styles.header}>
-        <Text role="heading" variant="heading" style={styles.title}>
+        <Text
+          role="heading"
+          variant="heading"
+          style={isLargeText ? styles.stackedTitle : styles.title}
+        >
           {title}
         </Text>
         {/* Handles can cover each other, so every band is also reachable from here. */}
@@ -91,6 +97,12 @@ export function BandEditor({ band, bandIndex, bandCount, ranges, onSelectBand }:
 
 const styles = StyleSheet.create({
   card: { paddingTop: spacing.xs, paddingBottom: spacing.sm },
-  header: { flexDirection: 'row', alignItems: 'center', marginRight: -spacing.md },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    marginRight: -spacing.md,
+  },
   title: { flex: 1 },
+  stackedTitle: { width: '100%', paddingTop: spacing.sm },
 });

@@ -1,15 +1,17 @@
 import { StyleSheet, View } from 'react-native';
 import { BottomSheet, Button, Text, TextField } from '@/components/ui';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useTranslation } from '@/hooks/useTranslation';
 import { MAX_PLAYLIST_NAME_LENGTH } from '@/services/playlists/playlist-name';
 import { colors, radii, spacing, typography } from '@/theme';
 import { useImportForm, type ImportFormError } from './useImportForm';
 
-const EXAMPLE_TEXT = 'GraphicEQ: 20 -1.5; 100 0; 1000 2; …';
+const EXAMPLE_TEXT = 'GraphicEQ: 20 -1.5; 1000 2; …';
 
 function ImportError({ title, detail }: ImportFormError) {
+  useAnnouncement(detail === undefined ? title : `${title}. ${detail}`);
   return (
-    <View accessible role="alert" aria-live="polite" style={styles.error}>
+    <View accessible role="alert" style={styles.error}>
       <Text variant="captionStrong" color="error">
         {title}
       </Text>

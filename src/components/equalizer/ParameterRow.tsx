@@ -1,6 +1,7 @@
 import { useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Slider, Text, Touchable } from '@/components/ui';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useTranslation } from '@/hooks/useTranslation';
 import { convertFromLogFraction, convertToLogFraction } from '@/lib/logarithmic-scale';
 import {
@@ -12,8 +13,6 @@ import { formatParameter } from '@/services/equalizer/format-equalizer';
 import { colors, radii, sizes, spacing } from '@/theme';
 import { ValuePromptSheet } from './ValuePromptSheet';
 
-/** Above this font scale, the slider moves to a line of its own. */
-const MAX_INLINE_FONT_SCALE = 1.15;
 /** Covers the single precision of a native slider. */
 const ECHO_TOLERANCE = 1e-6;
 
@@ -34,7 +33,7 @@ export function ParameterRow({
   onChange,
 }: ParameterRowProps) {
   const translator = useTranslation();
-  const isStacked = useWindowDimensions().fontScale > MAX_INLINE_FONT_SCALE;
+  const isStacked = useIsLargeText();
   const [isTyping, setIsTyping] = useState(false);
   const name = translator.translate(`equalizer.parameters.${parameter}`);
   const valueText = formatParameter(parameter, value, translator);
@@ -65,13 +64,8 @@ export function ParameterRow({
 
   return (
     <View>
-      <View style={styles.row}>
-        <Text
-          aria-hidden
-          variant="caption"
-          color="textSecondary"
-          style={isStacked ? styles.expanded : styles.name}
-        >
+      <View style={[styles.row, isStacked && styles.stackedRow]}>
+        <Text aria-hidden variant="caption" color="textSecondary" style={styles.name}>
           {name}
         </Text>
         {!isStacked && slider}
@@ -102,6 +96,7 @@ export function ParameterRow({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  stackedRow: { flexWrap: 'wrap', justifyContent: 'space-between', rowGap: 0 },
   expanded: { flex: 1 },
   name: { minWidth: 68 },
   valueButton: { minHeight: sizes.touchTarget, justifyContent: 'center' },

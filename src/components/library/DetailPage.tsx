@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { interpolate, useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { IconButton, Text } from '@/components/ui';
+import { IconButton, REDUCED_MAX_FONT_SCALE, Text } from '@/components/ui';
 import { useTranslation } from '@/hooks/useTranslation';
 import { closeScreen } from '@/navigation/routes';
 import { colors, radii, spacing } from '@/theme';
@@ -48,7 +48,12 @@ export function DetailPage({
           <IconButton icon="chevron-back" label={translate('common.back')} onPress={closeScreen} />
         </View>
         <Animated.View aria-hidden style={[styles.title, titleStyle]}>
-          <Text variant="heading" align="center" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+          <Text
+            variant="heading"
+            align="center"
+            numberOfLines={1}
+            maxFontSizeMultiplier={REDUCED_MAX_FONT_SCALE}
+          >
             {title}
           </Text>
         </Animated.View>

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import type { StyleProp, ViewStyle } from 'react-native';
+import { Keyboard, type StyleProp, type ViewStyle } from 'react-native';
 import { Touchable } from '@/components/ui';
 import { useTranslation } from '@/hooks/useTranslation';
 
@@ -13,12 +13,22 @@ interface ListItemProps {
 }
 
 /** A row or tile that opens on a press and has an action sheet. */
-export function ListItem({ onShowActions, feedback = 'highlight', ...props }: ListItemProps) {
+export function ListItem({
+  onPress,
+  onShowActions,
+  feedback = 'highlight',
+  ...props
+}: ListItemProps) {
   const { translate } = useTranslation();
   return (
     <Touchable
       {...props}
       feedback={feedback}
+      onPress={() => {
+        // After a search, the keyboard would cover the player bar.
+        Keyboard.dismiss();
+        onPress();
+      }}
       onLongPress={onShowActions}
       accessibilityActions={[{ name: 'showActions', label: translate('ui.moreActions') }]}
       onAccessibilityAction={onShowActions}

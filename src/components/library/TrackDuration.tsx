@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { DownloadProgress } from '@/components/cloud/DownloadProgress';
-import { Icon, Text } from '@/components/ui';
+import { Icon, REDUCED_MAX_FONT_SCALE, Text } from '@/components/ui';
 import type { Track } from '@/database/library.types';
 import { useTranslation } from '@/hooks/useTranslation';
 import { formatDuration } from '@/lib/format-duration';
@@ -18,7 +18,7 @@ export function TrackDuration({ track, isUnavailable, hasDuration = true }: Trac
 
   if (downloadState === 'local') {
     return hasDuration && durationMs > 0 ? (
-      <Text variant="mono" color="textTertiary" maxFontSizeMultiplier={1.4}>
+      <Text variant="mono" color="textTertiary" maxFontSizeMultiplier={REDUCED_MAX_FONT_SCALE}>
         {formatDuration(durationMs)}
       </Text>
     ) : null;

@@ -3,12 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import { AddToPlaylistSheet } from '@/components/library/AddToPlaylistSheet';
 import { IconButton, Text } from '@/components/ui';
 import type { Track } from '@/database/library.types';
+import { useIsCompactHeight } from '@/hooks/useIsCompactHeight';
 import { useSaveAction } from '@/hooks/useSaveAction';
 import { useServices } from '@/hooks/useServices';
 import { useTranslation } from '@/hooks/useTranslation';
 import { localizeName } from '@/services/library/placeholder-names';
 import { spacing } from '@/theme';
-import { MAX_PLAYER_FONT_SCALE, useIsCompactPlayer } from './player-layout';
+import { MAX_PLAYER_FONT_SCALE } from './player-layout';
 import { usePlaybackCaption } from './usePlaybackCaption';
 
 /** A longer title uses the smaller type, so that two lines hold more of it. */
@@ -42,7 +43,7 @@ export function NowPlayingTitle({ track }: { track: Track }) {
   const { library } = useServices();
   const { translate } = useTranslation();
   const runSave = useSaveAction();
-  const isSmallTitle = useIsCompactPlayer() || track.title.length > MAX_LARGE_TITLE_LENGTH;
+  const isSmallTitle = useIsCompactHeight() || track.title.length > MAX_LARGE_TITLE_LENGTH;
   const [playlistTrackIds, setPlaylistTrackIds] = useState<string[] | null>(null);
 
   return (

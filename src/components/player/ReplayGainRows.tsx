@@ -91,5 +91,5 @@ export function ReplayGainRows() {
 
 const styles = StyleSheet.create({
   stepper: { flexDirection: 'row', alignItems: 'center', paddingVertical: spacing.xs },
-  value: { minWidth: 70 },
+  value: { minWidth: 70, paddingHorizontal: spacing.xs },
 });

@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 import { IconButton, Text, type IconName } from '@/components/ui';
+import { useIsCompactHeight } from '@/hooks/useIsCompactHeight';
 import { usePlayback } from '@/hooks/usePlayback';
 import { useServices } from '@/hooks/useServices';
 import { useTranslation } from '@/hooks/useTranslation';
 import { colors, radii, spacing } from '@/theme';
-import { useIsCompactPlayer } from './player-layout';
 import { PlayPauseButton } from './PlayPauseButton';
 
 const REPEAT_MODES = {
@@ -50,7 +50,7 @@ function ModeButton({ isActive, mark, ...buttonProps }: ModeButtonProps) {
 export function TransportControls() {
   const { playback } = useServices();
   const { translate } = useTranslation();
-  const isCompact = useIsCompactPlayer();
+  const isCompact = useIsCompactHeight();
   const isShuffled = usePlayback((state) => state.queue.isShuffled);
   const repeat = usePlayback((state) => state.repeat);
 

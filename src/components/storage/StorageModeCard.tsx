@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { Icon, IconCircle, Text, Touchable, type IconName } from '@/components/ui';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { colors, radii, spacing } from '@/theme';
 
 interface StorageModeCardProps {
@@ -19,6 +20,7 @@ export function StorageModeCard({
   isDisabled = false,
   onPress,
 }: StorageModeCardProps) {
+  const isLargeText = useIsLargeText();
   return (
     <Touchable
       role="radio"
@@ -28,9 +30,14 @@ export function StorageModeCard({
       onPress={onPress}
       style={[styles.card, isSelected && styles.selected]}
     >
-      <IconCircle icon={icon} color={isDisabled ? 'textTertiary' : 'violetText'} />
+      {!isLargeText && (
+        <IconCircle icon={icon} color={isDisabled ? 'textTertiary' : 'violetText'} />
+      )}
       <View style={styles.text}>
-        <Text variant="heading" color={isDisabled ? 'textTertiary' : 'text'}>
+        <Text
+          variant={isLargeText ? 'label' : 'heading'}
+          color={isDisabled ? 'textTertiary' : 'text'}
+        >
           {title}
         </Text>
         <Text variant="caption" color="textSecondary">

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, sizes, spacing, type ColorName } from '@/theme';
 import { Icon } from './Icon';
-import { Text } from './Text';
+import { REDUCED_MAX_FONT_SCALE, Text } from './Text';
 import { Touchable } from './Touchable';
 
 const tones = {
@@ -29,7 +29,12 @@ export function Badge({
   const { color, backgroundColor } = tones[tone];
   const badge = (
     <View style={[styles.badge, styles[size], { backgroundColor }]}>
-      <Text variant="monoSmall" color={color} numberOfLines={1} maxFontSizeMultiplier={1.4}>
+      <Text
+        variant="monoSmall"
+        color={color}
+        numberOfLines={1}
+        maxFontSizeMultiplier={REDUCED_MAX_FONT_SCALE}
+      >
         {label}
       </Text>
       {onPress && <Icon name="chevron-forward" size={12} color={color} />}

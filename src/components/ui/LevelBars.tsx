@@ -7,6 +7,7 @@ import Animated, {
   withRepeat,
   withTiming,
 } from 'react-native-reanimated';
+import { useTranslation } from '@/hooks/useTranslation';
 import { colors } from '@/theme';
 
 const BARS = [
@@ -32,9 +33,10 @@ function LevelBar({ restScale, peakScale, durationMs, isAnimating }: LevelBarPro
 
 /** Marks the current track. */
 export function LevelBars({ isAnimating }: { isAnimating: boolean }) {
+  const { translate } = useTranslation();
   const isMotionReduced = useReducedMotion();
   return (
-    <View style={styles.bars}>
+    <View role="img" aria-label={translate('player.nowPlaying')} style={styles.bars}>
       {BARS.map((bar, index) => (
         <LevelBar key={index} {...bar} isAnimating={isAnimating && !isMotionReduced} />
       ))}

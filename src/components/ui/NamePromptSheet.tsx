@@ -100,6 +100,6 @@ export function NamePromptSheet({ isVisible, ...props }: NamePromptProps & { isV
 }
 
 const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', gap: spacing.md },
-  button: { flex: 1 },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+  button: { flexGrow: 1, minWidth: '45%' },
 });

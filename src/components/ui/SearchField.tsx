@@ -4,6 +4,7 @@ import { useTranslation } from '@/hooks/useTranslation';
 import { colors, radii, sizes, spacing, typography } from '@/theme';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
+import { REDUCED_MAX_FONT_SCALE } from './Text';
 import { baseInputProps } from './TextField';
 
 const MAX_QUERY_LENGTH = 200;
@@ -20,7 +21,7 @@ export function SearchField({ value, onChangeText, placeholder }: SearchFieldPro
   const [isFocused, setIsFocused] = useState(false);
 
   return (
-    <View style={[styles.field, isFocused && styles.focused]}>
+    <View style={[styles.field, value === '' && styles.empty, isFocused && styles.focused]}>
       <Icon name="search" size={18} color="textTertiary" />
       <TextInput
         {...baseInputProps}
@@ -29,6 +30,7 @@ export function SearchField({ value, onChangeText, placeholder }: SearchFieldPro
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
+        maxFontSizeMultiplier={REDUCED_MAX_FONT_SCALE}
         maxLength={MAX_QUERY_LENGTH}
         placeholder={placeholder}
         value={value}
@@ -62,6 +64,7 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  empty: { paddingRight: spacing.lg },
   focused: { borderColor: colors.violetText },
   input: {
     ...typography.input,

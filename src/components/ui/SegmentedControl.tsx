@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, sizes, spacing } from '@/theme';
-import { Text } from './Text';
+import { REDUCED_MAX_FONT_SCALE, Text } from './Text';
 import { Touchable } from './Touchable';
 
 const TRACK_INSET = 4;
@@ -37,12 +37,18 @@ export function SegmentedControl<Value extends string | number>({
             onPress={() => onChange(option.value)}
             style={[styles.segment, !isCompact && styles.expanded]}
           >
-            <View style={[styles.thumb, isSelected && styles.selectedThumb]}>
+            <View
+              style={[
+                styles.thumb,
+                isCompact && styles.compactThumb,
+                isSelected && styles.selectedThumb,
+              ]}
+            >
               <Text
                 variant="captionStrong"
                 color={isSelected ? 'text' : 'textSecondary'}
                 align="center"
-                maxFontSizeMultiplier={1.4}
+                maxFontSizeMultiplier={REDUCED_MAX_FONT_SCALE}
               >
                 {option.label}
               </Text>
@@ -74,8 +80,9 @@ const styles = StyleSheet.create({
   thumb: {
     flexGrow: 1,
     justifyContent: 'center',
-    paddingHorizontal: spacing.md,
+    paddingHorizontal: spacing.xs,
     borderRadius: radii.capsule,
   },
+  compactThumb: { paddingHorizontal: spacing.md },
   selectedThumb: { backgroundColor: colors.selectedSurface },
 });

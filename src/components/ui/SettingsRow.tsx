@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { colors, spacing, type ColorName } from '@/theme';
 import { Icon } from './Icon';
 import { SwitchTrack } from './Switch';
@@ -42,6 +43,7 @@ export function SettingsRow({
   isDisabled = false,
   hasChevron = onPress !== undefined,
 }: SettingsRowProps) {
+  const isLargeText = useIsLargeText();
   const enabledColor: ColorName = isDestructive ? 'error' : 'text';
   const content = (
     <>
@@ -53,7 +55,7 @@ export function SettingsRow({
         >
           {label}
         </Text>
-        {value ? (
+        {value && !isLargeText ? (
           <Text variant="caption" color="textSecondary" align="right" style={styles.value}>
             {value}
           </Text>
@@ -61,6 +63,11 @@ export function SettingsRow({
         {accessory}
         {hasChevron && <Icon name="chevron-forward" size={16} color="textTertiary" />}
       </View>
+      {value && isLargeText ? (
+        <Text variant="caption" color="textSecondary" style={styles.description}>
+          {value}
+        </Text>
+      ) : null}
       {children}
       <RowDescription text={description} />
     </>

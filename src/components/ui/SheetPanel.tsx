@@ -3,6 +3,7 @@ import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'r
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useBackButton } from '@/hooks/useBackButton';
 import { useTranslation } from '@/hooks/useTranslation';
 import { colors, radii, spacing } from '@/theme';
@@ -52,6 +53,7 @@ export function SheetPanel({ entry, isActive, onExited }: SheetPanelProps) {
   });
 
   useBackButton(isActive, onClose);
+  useAnnouncement(isActive ? content.title : null);
 
   return (
     <View

@@ -2,7 +2,8 @@ import { Text as NativeText, type TextProps as NativeTextProps } from 'react-nat
 import { colors, typography, type ColorName, type TextVariant } from '@/theme';
 
 export const MAX_FONT_SCALE = 2;
-const MAX_HEADLINE_FONT_SCALE = 1.4;
+/** For headlines, which are already large, and for text in a control of fixed width. */
+export const REDUCED_MAX_FONT_SCALE = 1.4;
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -14,7 +15,7 @@ export function Text({ variant = 'body', color = 'text', align, style, ...props 
   const isHeadline = variant === 'display' || variant === 'title';
   return (
     <NativeText
-      maxFontSizeMultiplier={isHeadline ? MAX_HEADLINE_FONT_SCALE : MAX_FONT_SCALE}
+      maxFontSizeMultiplier={isHeadline ? REDUCED_MAX_FONT_SCALE : MAX_FONT_SCALE}
       style={[typography[variant], { color: colors[color], textAlign: align }, style]}
       {...props}
     />

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { colors, radii, spacing, typography } from '@/theme';
 import { MAX_FONT_SCALE, Text } from './Text';
 
@@ -27,6 +28,7 @@ export function TextField({
 }: TextFieldProps) {
   const [isFocused, setIsFocused] = useState(false);
   const note = error || hint;
+  useAnnouncement(error);
 
   return (
     <View style={styles.field}>
@@ -56,7 +58,6 @@ export function TextField({
       {note ? (
         <Text
           role={error ? 'alert' : undefined}
-          aria-live="polite"
           variant="caption"
           color={error ? 'error' : 'textTertiary'}
         >

@@ -1,8 +1,9 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useServices } from '@/hooks/useServices';
 import type { Toast } from '@/stores/toast.store';
 import { colors, motion, radii, shadows, spacing } from '@/theme';
@@ -30,12 +31,12 @@ function ToastCard({ toast }: { toast: Toast }) {
     transform: [{ translateY: (1 - entryProgress.get()) * ENTRY_DISTANCE }],
   }));
 
+  useAnnouncement(message);
   useEffect(() => {
     entryProgress.set(withSpring(1, motion.spring));
-    AccessibilityInfo.announceForAccessibility(message);
     const timeout = setTimeout(() => toasts.dismissToast(id), durationMs);
     return () => clearTimeout(timeout);
-  }, [durationMs, entryProgress, id, message, toasts]);
+  }, [durationMs, entryProgress, id, toasts]);
 
   return (
     <Animated.View role="alert" style={[styles.card, !action && styles.passive, entryStyle]}>

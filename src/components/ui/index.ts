@@ -30,6 +30,6 @@ export { SettingsSection } from './SettingsSection';
 export { Skeleton, SkeletonGroup, SkeletonRow, SkeletonRows } from './Skeleton';
 export { Slider } from './Slider';
 export { Switch } from './Switch';
-export { Text } from './Text';
+export { REDUCED_MAX_FONT_SCALE, Text } from './Text';
 export { TextField } from './TextField';
 export { Touchable } from './Touchable';

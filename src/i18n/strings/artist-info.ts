@@ -48,8 +48,9 @@ export const artistInfo = defineStrings({
       testConnection: 'Test connection',
       connected: 'The connection works.',
       loadFailed: 'Your saved keys couldn’t be read.',
+      // The Discogs API terms prescribe this wording.
       discogsNotice:
-        'This application uses Discogs’ API but is not affiliated with, sponsored or endorsed by Discogs. “Discogs” is a trademark of Zink Media, LLC.',
+        'This application uses Discogs’ API but is not affiliated with, sponsored or endorsed by Discogs. ‘Discogs’ is a trademark of Zink Media, LLC.',
     },
   },
   fr: {
@@ -59,7 +60,7 @@ export const artistInfo = defineStrings({
     less: 'Moins',
     wrongArtist: 'Mauvais artiste\u00a0?',
     noOtherMatch: 'Aucun autre artiste ne porte ce nom.',
-    attribution: { discogs: 'Données fournies par Discogs.', spotify: 'Ouvrir dans Spotify' },
+    attribution: { discogs: 'Fourni par Discogs.', spotify: 'Ouvrir dans Spotify' },
     noBiography: {
       discogs: 'Discogs n’a pas encore de biographie pour cet artiste.',
       spotify: 'Spotify fournit des photos et des pochettes, mais pas de biographies.',

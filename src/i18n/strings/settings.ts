@@ -1,9 +1,5 @@
 import { defineStrings } from '../define-strings';
 
-// The Discogs API terms prescribe this wording.
-const DISCOGS_NOTICE =
-  'This application uses Discogs’ API but is not affiliated with, sponsored or endorsed by Discogs. ‘Discogs’ is a trademark of Zink Media, LLC.';
-
 export const settings = defineStrings({
   en: {
     firstRun: {
@@ -45,11 +41,9 @@ export const settings = defineStrings({
       privacy:
         'No account, no ads, no tracking. Clarino only goes online to look up the artists whose pages you open.',
       sourcesTitle: 'Artist information',
-      discogsNotice: DISCOGS_NOTICE,
       licenses: 'Open-source licenses',
       ffmpegNotice:
         'Clarino decodes audio with libraries from the FFmpeg project, under the GNU Lesser General Public License. Their source code is at ffmpeg.org.',
-      linkFailed: 'Couldn’t open %{url}',
     },
   },
   fr: {
@@ -94,12 +88,9 @@ export const settings = defineStrings({
       privacy:
         'Sans compte, sans pub, sans suivi. Clarino ne se connecte que pour se renseigner sur les artistes dont vous ouvrez la page.',
       sourcesTitle: 'Informations sur les artistes',
-      discogsNotice:
-        'Cette application utilise l’API de Discogs, mais n’est ni affiliée à Discogs, ni parrainée ni approuvée par Discogs. « Discogs » est une marque de Zink Media, LLC.',
       licenses: 'Licences open source',
       ffmpegNotice:
         'Clarino décode l’audio avec des bibliothèques du projet FFmpeg, sous licence publique générale limitée GNU. Leur code source est sur ffmpeg.org.',
-      linkFailed: 'Impossible d’ouvrir %{url}',
     },
   },
 });

@@ -4,6 +4,7 @@ export const ui = defineStrings({
   en: {
     clearSearch: 'Clear search',
     dismissSheet: 'Dismiss',
+    linkFailed: 'Couldn’t open %{url}',
     loading: 'Loading',
     moreActions: 'More actions',
     moveDown: 'Move down',
@@ -38,6 +39,7 @@ export const ui = defineStrings({
   fr: {
     clearSearch: 'Effacer la recherche',
     dismissSheet: 'Fermer le panneau',
+    linkFailed: 'Impossible d’ouvrir %{url}',
     loading: 'Chargement',
     moreActions: 'Plus d’actions',
     moveDown: 'Descendre',

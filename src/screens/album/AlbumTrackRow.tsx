@@ -3,7 +3,7 @@ import { ListItem } from '@/components/library/ListItem';
 import { TrackDuration } from '@/components/library/TrackDuration';
 import { getTitleColor } from '@/components/library/TrackSummary';
 import { useTrackStatus } from '@/components/library/useTrackStatus';
-import { IconButton, LevelBars, Text } from '@/components/ui';
+import { IconButton, LevelBars, REDUCED_MAX_FONT_SCALE, Text } from '@/components/ui';
 import type { Track } from '@/database/library.types';
 import { useTranslation } from '@/hooks/useTranslation';
 import { localizeName } from '@/services/library/placeholder-names';
@@ -28,7 +28,11 @@ export function AlbumTrackRow({ track, albumArtist, onPress, onShowActions }: Al
           {isCurrent ? (
             <LevelBars isAnimating={isPlaying} />
           ) : (
-            <Text variant="mono" color="textTertiary" maxFontSizeMultiplier={1.4}>
+            <Text
+              variant="mono"
+              color="textTertiary"
+              maxFontSizeMultiplier={REDUCED_MAX_FONT_SCALE}
+            >
               {track.trackNo ?? '·'}
             </Text>
           )}

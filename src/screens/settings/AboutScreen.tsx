@@ -1,4 +1,4 @@
-import { Linking, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import {
   Card,
   Glow,
@@ -10,7 +10,7 @@ import {
   SettingsSection,
   Text,
 } from '@/components/ui';
-import { useServices } from '@/hooks/useServices';
+import { useOpenUrl } from '@/hooks/useOpenUrl';
 import { useTranslation } from '@/hooks/useTranslation';
 import { closeScreen } from '@/navigation/routes';
 import { useBottomBarsHeight } from '@/navigation/useBottomBarsHeight';
@@ -24,13 +24,15 @@ function LicenseRow({
   url,
   description,
 }: LicensedComponent & { description?: string }) {
-  const { toasts } = useServices();
-  const { translate } = useTranslation();
-  const openPage = () =>
-    Linking.openURL(url).catch(() => {
-      toasts.showToast({ message: translate('settings.about.linkFailed', { url }), tone: 'error' });
-    });
-  return <SettingsRow label={name} value={license} description={description} onPress={openPage} />;
+  const openUrl = useOpenUrl();
+  return (
+    <SettingsRow
+      label={name}
+      value={license}
+      description={description}
+      onPress={() => openUrl(url)}
+    />
+  );
 }
 
 function Notice({ title, text }: { title: string; text: string }) {
@@ -72,7 +74,7 @@ export function AboutScreen() {
         />
         <Notice
           title={translate('settings.about.sourcesTitle')}
-          text={translate('settings.about.discogsNotice')}
+          text={translate('artistInfo.sources.discogsNotice')}
         />
         <SettingsSection title={translate('settings.about.licenses')}>
           <LicenseRow {...FFMPEG} description={translate('settings.about.ffmpegNotice')} />
