@@ -4,23 +4,23 @@ import { getDataDirectory } from './app-directories';
 import { createDiscogsSource } from './artist-sources/discogs-source';
 import { createSpotifySource } from './artist-sources/spotify-source';
 import { createStoragePorts } from './cloud/create-storage-ports';
-import { expoClipboard } from './expo-clipboard';
-import { expoDevice } from './expo-device';
-import { expoImageDownloader } from './expo-image-downloader';
-import { expoSecretStorage } from './expo-secret-storage';
-import { createExpoSqlConnection } from './expo-sql-connection';
 import { createHandsFreePorts } from './hands-free/create-hands-free-ports';
-import { createNetInfoNetworkMonitor } from './net-info-network-monitor';
 import { createPhoneAudioEngine } from './phone-audio-engine';
 import { createPhoneAudioRouteMonitor } from './phone-audio-route-monitor';
 import { createPhoneBackgroundTimer } from './phone-background-timer';
+import { phoneClipboard } from './phone-clipboard';
+import { phoneDevice } from './phone-device';
+import { phoneImageDownloader } from './phone-image-downloader';
 import { createPhoneMediaProbe } from './phone-media-probe';
 import { createPhoneMediaSession } from './phone-media-session';
+import { createPhoneNetworkMonitor } from './phone-network-monitor';
+import { phoneSecretStorage } from './phone-secret-storage';
+import { createPhoneSqlConnection } from './phone-sql-connection';
 
 export function createPhonePorts(): Ports {
   const sourceOptions = {
-    secretStorage: expoSecretStorage,
-    getCurrentTimeMs: expoDevice.getCurrentTimeMs,
+    secretStorage: phoneSecretStorage,
+    getCurrentTimeMs: phoneDevice.getCurrentTimeMs,
   };
   return {
     ...createHandsFreePorts(),
@@ -29,14 +29,14 @@ export function createPhonePorts(): Ports {
     audioEngine: createPhoneAudioEngine(),
     audioRouteMonitor: createPhoneAudioRouteMonitor(),
     backgroundTimer: createPhoneBackgroundTimer(),
-    clipboard: expoClipboard,
-    device: expoDevice,
-    imageDownloader: expoImageDownloader,
+    clipboard: phoneClipboard,
+    device: phoneDevice,
+    imageDownloader: phoneImageDownloader,
     keyValueStorage: AsyncStorage,
     mediaProbe: createPhoneMediaProbe(),
     mediaSession: createPhoneMediaSession(),
-    networkMonitor: createNetInfoNetworkMonitor(),
-    secretStorage: expoSecretStorage,
-    sqlConnection: createExpoSqlConnection(getDataDirectory().uri),
+    networkMonitor: createPhoneNetworkMonitor(),
+    secretStorage: phoneSecretStorage,
+    sqlConnection: createPhoneSqlConnection(getDataDirectory().uri),
   };
 }

@@ -1,8 +1,8 @@
 import { Platform } from 'react-native';
 import type { Ports } from '@/ports';
 import type { KeyValueStorage } from '@/ports/key-value-storage';
-import { createPhoneFilePicker } from '../file-picker';
-import { createPhoneFileStorage } from '../file-storage';
+import { createPhoneFilePicker } from '../phone-file-picker';
+import { createPhoneFileStorage } from '../phone-file-storage';
 import { createDirectoryDrive } from './directory-drive';
 import { createICloudPorts } from './icloud-drive';
 

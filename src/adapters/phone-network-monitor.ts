@@ -6,7 +6,7 @@ function toNetworkState(state: NetInfoState): NetworkState {
   return { isOnline: state.isConnected !== false };
 }
 
-export function createNetInfoNetworkMonitor(): NetworkMonitor {
+export function createPhoneNetworkMonitor(): NetworkMonitor {
   // By default NetInfo polls a third-party URL to test reachability.
   NetInfo.configure({ reachabilityShouldRun: () => false });
   return {

@@ -3,7 +3,7 @@ import { getLocales } from 'expo-localization';
 import { AppState } from 'react-native';
 import type { Device } from '@/ports/device';
 
-export const expoDevice: Device = {
+export const phoneDevice: Device = {
   getLanguageCodes: () => getLocales().flatMap((locale) => locale.languageCode ?? []),
   getCurrentTimeMs: () => Date.now(),
   createUuid: randomUUID,

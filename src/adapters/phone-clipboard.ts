@@ -1,4 +1,4 @@
 import { getStringAsync } from 'expo-clipboard';
 import type { Clipboard } from '@/ports/clipboard';
 
-export const expoClipboard: Clipboard = { readText: () => getStringAsync() };
+export const phoneClipboard: Clipboard = { readText: () => getStringAsync() };

@@ -4,7 +4,7 @@ import type { SqlConnection, SqlValue } from '@/ports/sql-connection';
 
 const DATABASE_FILE_NAME = 'library.db';
 
-export function createExpoSqlConnection(directoryUri: string): SqlConnection {
+export function createPhoneSqlConnection(directoryUri: string): SqlConnection {
   // A statement takes several native calls; a write between them could change its rows.
   const enqueueTask = createTaskQueue();
   let database: SQLiteDatabase | undefined;
