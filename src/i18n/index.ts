@@ -11,6 +11,7 @@ import { player } from './strings/player';
 import { playlists } from './strings/playlists';
 import { settings } from './strings/settings';
 import { sound } from './strings/sound';
+import { storageSwitch } from './strings/storage-switch';
 import { ui } from './strings/ui';
 
 export type Language = 'en' | 'fr';
@@ -27,6 +28,7 @@ const stringsByFeature = {
   playlists,
   settings,
   sound,
+  storageSwitch,
   ui,
 };
 

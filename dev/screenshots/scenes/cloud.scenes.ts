@@ -31,8 +31,8 @@ async function addAlbum(context: SceneContext, conditions: Partial<DriveConditio
 
 async function copyToCloud(context: SceneContext): Promise<void> {
   await clickText(context, 'settings.storage.cloud');
-  await clickText(context, 'cloud.switch.review.confirm');
-  await waitForText(context, 'cloud.switch.copied.keep');
+  await clickText(context, 'storageSwitch.review.confirm');
+  await waitForText(context, 'storageSwitch.copied.keep');
 }
 
 async function reviewSwitchToDevice(context: SceneContext, conditions: Partial<DriveConditions>) {
@@ -41,13 +41,13 @@ async function reviewSwitchToDevice(context: SceneContext, conditions: Partial<D
   );
   await addAlbum(context, conditions);
   await clickText(context, 'settings.storage.local');
-  await waitForText(context, 'cloud.switch.review.skip');
+  await waitForText(context, 'storageSwitch.review.skip');
 }
 
 async function deleteOriginals(context: SceneContext): Promise<void> {
   await copyToCloud(context);
-  await clickText(context, 'cloud.switch.copied.delete');
-  await clickText(context, 'cloud.switch.confirmDeletion.confirm');
+  await clickText(context, 'storageSwitch.copied.delete');
+  await clickText(context, 'storageSwitch.confirmDeletion.confirm');
 }
 
 const firstRunScene = (name: string, conditions: Partial<DriveConditions>): Scene => ({
@@ -141,35 +141,35 @@ export const scenes: Scene[] = [
   storageScene('switch-copying', async (context) => {
     await reviewSwitchToDevice(context, { downloadMode: 'stalled' });
     await context.runInApp(({ ports }) => ports.cloudDrive.setConditions({ downloadMode: 'slow' }));
-    await clickText(context, 'cloud.switch.review.confirm');
+    await clickText(context, 'storageSwitch.review.confirm');
     const counts = { completed: 1, total: 4 };
-    await findText(context, context.translate('cloud.switch.progress.copying', counts)).waitFor();
+    await findText(context, context.translate('storageSwitch.progress.copying', counts)).waitFor();
   }),
   storageScene('switch-paused', async (context) => {
     await reviewSwitchToDevice(context, {});
     await context.runInApp(async ({ ports }) => ports.networkMonitor.setOnline(false));
-    await clickText(context, 'cloud.switch.review.confirm');
-    await waitForText(context, 'cloud.switch.interrupted.offline');
+    await clickText(context, 'storageSwitch.review.confirm');
+    await waitForText(context, 'storageSwitch.interrupted.offline');
   }),
   storageScene('switch-skipped', async (context) => {
     await reviewSwitchToDevice(context, { downloadMode: 'failing' });
-    await clickText(context, 'cloud.switch.review.confirm');
-    await waitForText(context, 'cloud.switch.copied.noneTitle');
+    await clickText(context, 'storageSwitch.review.confirm');
+    await waitForText(context, 'storageSwitch.copied.noneTitle');
   }),
   storageScene('switch-copied', copyToCloud),
   storageScene('switch-confirm-deletion', async (context) => {
     await copyToCloud(context);
-    await clickButton(context, context.translate('cloud.switch.copied.delete'));
-    await waitForText(context, 'cloud.switch.confirmDeletion.confirm');
+    await clickButton(context, context.translate('storageSwitch.copied.delete'));
+    await waitForText(context, 'storageSwitch.confirmDeletion.confirm');
   }),
   storageScene('switch-uploading', async (context) => {
     await setConditions(context, { areUploadsPaused: true });
     await deleteOriginals(context);
-    await waitForText(context, 'cloud.switch.uploading.title');
+    await waitForText(context, 'storageSwitch.uploading.title');
   }),
   storageScene('switch-deleted', async (context) => {
     await deleteOriginals(context);
-    await waitForText(context, 'cloud.switch.deleted.message');
+    await waitForText(context, 'storageSwitch.deleted.message');
   }),
   {
     name: 'panel',

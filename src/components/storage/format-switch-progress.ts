@@ -6,7 +6,7 @@ export function formatSwitchProgress(
   { status, completedCount, totalCount, fraction }: SwitchProgress,
   { translate, formatNumber }: Translator,
 ): { label: string; fraction: number | null } {
-  if (totalCount === 0) return { label: translate('cloud.switch.preparing'), fraction: null };
+  if (totalCount === 0) return { label: translate('storageSwitch.preparing'), fraction: null };
   const counts = { completed: formatNumber(completedCount), total: formatNumber(totalCount) };
-  return { label: translate(`cloud.switch.progress.${status}`, counts), fraction };
+  return { label: translate(`storageSwitch.progress.${status}`, counts), fraction };
 }

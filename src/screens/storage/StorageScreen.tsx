@@ -34,7 +34,7 @@ function LocationSection({ isEstimating }: { isEstimating: boolean }) {
         <StorageModeCards value={storageMode} onChange={selectStorage} />
         {isEstimating ? (
           <ProgressBanner
-            label={translate('cloud.switch.estimating')}
+            label={translate('storageSwitch.estimating')}
             fraction={null}
             onCancel={() => void storageSwitch.closeSwitch()}
           />

@@ -15,7 +15,7 @@ export function SwitchCard({ state }: { state: StorageSwitchState }) {
   const stopButton = (
     <Button
       variant="secondary"
-      label={translate('cloud.switch.stop')}
+      label={translate('storageSwitch.stop')}
       onPress={() => void storageSwitch.closeSwitch()}
     />
   );
@@ -27,10 +27,10 @@ export function SwitchCard({ state }: { state: StorageSwitchState }) {
       const { status, target } = state;
       const title = translate(
         status === 'copying'
-          ? `cloud.switch.copying.title.${target}`
-          : `cloud.switch.${status}.title`,
+          ? `storageSwitch.copying.title.${target}`
+          : `storageSwitch.${status}.title`,
       );
-      const message = translate(`cloud.switch.${status}.message`);
+      const message = translate(`storageSwitch.${status}.message`);
       return (
         <SwitchCardLayout target={target} tone="running" title={title} message={message}>
           <ProgressBanner {...formatSwitchProgress(state, translator)} />
@@ -39,16 +39,16 @@ export function SwitchCard({ state }: { state: StorageSwitchState }) {
       );
     }
     case 'cancelling': {
-      const title = translate('cloud.switch.cancelling');
+      const title = translate('storageSwitch.cancelling');
       return <SwitchCardLayout target={state.target} tone="paused" title={title} />;
     }
     case 'interrupted': {
       const { target, interruption } = state;
       const missingBytes = 'missingBytes' in interruption ? interruption.missingBytes : 0;
-      const message = translate(`cloud.switch.interrupted.${interruption.reason}`, {
+      const message = translate(`storageSwitch.interrupted.${interruption.reason}`, {
         size: formatByteSize(missingBytes, translator),
       });
-      const title = translate('cloud.switch.interrupted.title');
+      const title = translate('storageSwitch.interrupted.title');
       return (
         <SwitchCardLayout target={target} tone="paused" title={title} message={message}>
           <Button

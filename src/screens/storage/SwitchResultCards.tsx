@@ -21,7 +21,7 @@ function SkippedSongs({ skippedCount, skippedFiles }: SwitchReport) {
   return (
     <View style={styles.skipped}>
       <Text variant="captionStrong" color="warning">
-        {translate('cloud.switch.skipped', { count: skippedCount })}
+        {translate('storageSwitch.skipped', { count: skippedCount })}
       </Text>
       {skippedFiles.map(({ name, reason }, index) => (
         <View key={index} accessible>
@@ -29,7 +29,7 @@ function SkippedSongs({ skippedCount, skippedFiles }: SwitchReport) {
             {name}
           </Text>
           <Text variant="caption" color="textSecondary">
-            {translate(`cloud.switch.reasons.${reason}`)}
+            {translate(`storageSwitch.reasons.${reason}`)}
           </Text>
         </View>
       ))}
@@ -56,17 +56,19 @@ export function CopiedCard({ target, report }: ResultCardProps) {
     <SwitchCardLayout
       target={target}
       tone={skippedCount > 0 ? 'incomplete' : 'finished'}
-      title={translate(`cloud.switch.copied.${count > 0 ? 'title' : 'noneTitle'}`, { count })}
-      message={count > 0 ? translate(`cloud.switch.copied.message.${target}`, { size }) : undefined}
+      title={translate(`storageSwitch.copied.${count > 0 ? 'title' : 'noneTitle'}`, { count })}
+      message={
+        count > 0 ? translate(`storageSwitch.copied.message.${target}`, { size }) : undefined
+      }
     >
       <Button
-        label={translate(count > 0 ? 'cloud.switch.copied.keep' : 'common.done')}
+        label={translate(count > 0 ? 'storageSwitch.copied.keep' : 'common.done')}
         onPress={() => void storageSwitch.closeSwitch()}
       />
       {count > 0 && (
         <Button
           variant="secondary"
-          label={translate('cloud.switch.copied.delete')}
+          label={translate('storageSwitch.copied.delete')}
           onPress={() => setIsConfirming(true)}
         />
       )}
@@ -81,11 +83,11 @@ export function CopiedCard({ target, report }: ResultCardProps) {
       <ConfirmationSheet
         isVisible={isConfirming}
         isDestructive
-        title={translate('cloud.switch.confirmDeletion.title', { count })}
+        title={translate('storageSwitch.confirmDeletion.title', { count })}
         message={translate(
-          `cloud.switch.confirmDeletion.${target === 'local' ? target : driveKind}`,
+          `storageSwitch.confirmDeletion.${target === 'local' ? target : driveKind}`,
         )}
-        confirmLabel={translate('cloud.switch.confirmDeletion.confirm')}
+        confirmLabel={translate('storageSwitch.confirmDeletion.confirm')}
         onClose={() => setIsConfirming(false)}
         onConfirm={() => void storageSwitch.deleteOriginals()}
       />
@@ -101,8 +103,8 @@ export function DeletedCard({ target, report }: ResultCardProps) {
     <SwitchCardLayout
       target={target}
       tone={report.skippedCount > 0 ? 'incomplete' : 'finished'}
-      title={translate(`cloud.switch.deleted.${count > 0 ? 'title' : 'noneTitle'}`, { count })}
-      message={translate('cloud.switch.deleted.message')}
+      title={translate(`storageSwitch.deleted.${count > 0 ? 'title' : 'noneTitle'}`, { count })}
+      message={translate('storageSwitch.deleted.message')}
     >
       <Button label={translate('common.done')} onPress={() => void storageSwitch.closeSwitch()} />
       <SkippedSongs {...report} />

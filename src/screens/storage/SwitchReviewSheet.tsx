@@ -33,7 +33,7 @@ export function SwitchReviewSheet({ target, estimate }: SwitchReviewSheetProps) 
   const skipButton = changesMode && (
     <Button
       variant={songCount === null ? 'primary' : 'secondary'}
-      label={translate('cloud.switch.review.skip')}
+      label={translate('storageSwitch.review.skip')}
       onPress={() => void storageSwitch.switchWithoutCopying()}
     />
   );
@@ -46,7 +46,7 @@ export function SwitchReviewSheet({ target, estimate }: SwitchReviewSheetProps) 
       <BottomSheet
         isVisible
         onClose={closeSheet}
-        title={translate('cloud.switch.review.unavailableTitle')}
+        title={translate('storageSwitch.review.unavailableTitle')}
         footer={
           <>
             {skipButton}
@@ -54,7 +54,7 @@ export function SwitchReviewSheet({ target, estimate }: SwitchReviewSheetProps) 
           </>
         }
       >
-        <Text color="textSecondary">{translate('cloud.switch.review.unavailable')}</Text>
+        <Text color="textSecondary">{translate('storageSwitch.review.unavailable')}</Text>
       </BottomSheet>
     );
   }
@@ -63,11 +63,11 @@ export function SwitchReviewSheet({ target, estimate }: SwitchReviewSheetProps) 
     <BottomSheet
       isVisible
       onClose={closeSheet}
-      title={translate(`cloud.switch.review.title.${target}`)}
+      title={translate(`storageSwitch.review.title.${target}`)}
       footer={
         <>
           <Button
-            label={translate(`cloud.switch.review.${changesMode ? 'confirm' : 'copy'}`)}
+            label={translate(`storageSwitch.review.${changesMode ? 'confirm' : 'copy'}`)}
             isDisabled={missingBytes > 0}
             onPress={() => void storageSwitch.copyFiles()}
           />
@@ -79,21 +79,21 @@ export function SwitchReviewSheet({ target, estimate }: SwitchReviewSheetProps) 
       <View style={styles.content}>
         {missingBytes > 0 ? (
           <NoticeBanner
-            message={translate('cloud.switch.interrupted.insufficientSpace', {
+            message={translate('storageSwitch.interrupted.insufficientSpace', {
               size: formatByteSize(missingBytes, translator),
             })}
           />
         ) : (
-          <Text color="textSecondary">{translate('cloud.switch.review.message')}</Text>
+          <Text color="textSecondary">{translate('storageSwitch.review.message')}</Text>
         )}
         <SettingsSection>
           <SettingsRow
-            label={translate('cloud.switch.review.toCopy')}
+            label={translate('storageSwitch.review.toCopy')}
             value={formatSongSize(songCount, sizeBytes, translator)}
           />
           {downloadBytes > 0 && (
             <SettingsRow
-              label={translate('cloud.switch.review.toDownload')}
+              label={translate('storageSwitch.review.toDownload')}
               value={formatByteSize(downloadBytes, translator)}
             />
           )}

@@ -106,7 +106,7 @@ export function createStorageSwitchService(dependencies: Dependencies): StorageS
   async function switchAtOnce(target: StorageKind): Promise<void> {
     const isActive = settings.store.getState().storageMode === target;
     const message = settings.translate(
-      isActive ? 'cloud.switch.nothingToMove' : `cloud.switch.switched.${target}`,
+      isActive ? 'storageSwitch.nothingToMove' : `storageSwitch.switched.${target}`,
     );
     setState({ status: 'idle' });
     toasts.showToast({ message, tone: 'success' });
@@ -158,7 +158,7 @@ export function createStorageSwitchService(dependencies: Dependencies): StorageS
       if (estimate?.songCount === 0) return switchAtOnce(target);
       if (estimate !== null) return setState({ status: 'reviewing', target, estimate });
       setState({ status: 'idle' });
-      toasts.showToast({ message: settings.translate('cloud.switch.listFailed'), tone: 'error' });
+      toasts.showToast({ message: settings.translate('storageSwitch.listFailed'), tone: 'error' });
     },
 
     async switchWithoutCopying() {
