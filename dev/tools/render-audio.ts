@@ -4,10 +4,14 @@ import { createRequire } from 'node:module';
 
 import { formatSignalBadge } from '@/lib/format-badge';
 import type { TrackRequest } from '@/ports/audio-engine';
+import type * as MetadataModule from '@/services/tags/read-track-metadata';
+import type * as ReplayGainModule from '@/services/sound/replay-gain';
+import type * as EqualizerModule from '@/services/equalizer/load-equalizer-text';
 
 import { buildEngine } from '../engine/build-engine';
 import { createHostEngine, type HostEngine } from '../engine/host-engine';
 import { playTracks } from '../engine/play-tracks';
+import type * as FileStorageModule from '../stand-ins/node-file-storage';
 import { parseRenderOptions, type RenderOptions } from './render-audio-options';
 
 const BUFFER_SAMPLE_COUNT = 1 << 19;
@@ -23,13 +27,13 @@ async function readLinearGain(
   if (replayGainMode === 'off') return 1;
   const { readTrackMetadata } = loadModule(
     '@/services/tags/read-track-metadata',
-  ) as typeof import('@/services/tags/read-track-metadata');
+  ) as typeof MetadataModule;
   const { computeReplayGain } = loadModule(
     '@/services/sound/replay-gain',
-  ) as typeof import('@/services/sound/replay-gain');
+  ) as typeof ReplayGainModule;
   const { createNodeFileStorage } = loadModule(
     '../stand-ins/node-file-storage',
-  ) as typeof import('../stand-ins/node-file-storage');
+  ) as typeof FileStorageModule;
   const fileStorage = createNodeFileStorage({ musicDirectory: '.', dataDirectory: '.' });
   const { tags } = await readTrackMetadata(
     { fileStorage, mediaProbe },
@@ -41,7 +45,7 @@ async function readLinearGain(
 async function applyEqualizer({ audioEngine }: HostEngine, equalizerPath: string): Promise<void> {
   const { loadEqualizerText } = loadModule(
     '@/services/equalizer/load-equalizer-text',
-  ) as typeof import('@/services/equalizer/load-equalizer-text');
+  ) as typeof EqualizerModule;
   const { configuration } = await loadEqualizerText(
     readFileSync(equalizerPath, 'utf8'),
     audioEngine,

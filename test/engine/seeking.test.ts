@@ -1,3 +1,5 @@
+import { readFileSync } from 'node:fs';
+
 import { expect, test } from 'vitest';
 
 import { encodeDstDff } from '../../dev/encoders/dsd-files';
@@ -70,6 +72,19 @@ test('a seek in a DST file of several seconds is sample-exact', async () => {
   expect(
     await measureSeekError(
       writeTemporaryFile('sweep.dff', encodeDstDff(content, frames)),
+      measureMaxError,
+    ),
+  ).toBe(0);
+});
+
+test('a seek in a chained Ogg file is exact in every link', async () => {
+  const links = ['sweep-vorbis.ogg', 'sweep-short-vorbis.ogg'].map((fileName) =>
+    readFileSync(getFixturePath(fileName)),
+  );
+
+  expect(
+    await measureSeekError(
+      writeTemporaryFile('chained.ogg', Buffer.concat(links)),
       measureMaxError,
     ),
   ).toBe(0);
