@@ -2,7 +2,7 @@ import { and, getTableColumns, gt, lt, sql } from 'drizzle-orm';
 import type { Orm } from '../database';
 import { queueItems } from '../schema/queue';
 import { tracks } from '../schema/tracks';
-import { createJsonObject } from './sql-fragments';
+import { createJsonObject, withJsonRows } from './sql-fragments';
 
 export type QueueRow = typeof queueItems.$inferSelect;
 
@@ -41,12 +41,12 @@ export async function replaceQueueRows(
 
   for (let offset = 0; offset < rows.length; offset += INSERT_BATCH_ROW_COUNT) {
     // One JSON parameter: binding each value separately is far slower without a JIT.
-    const rowsJson = JSON.stringify(rows.slice(offset, offset + INSERT_BATCH_ROW_COUNT));
     await orm.run(sql`
+      ${withJsonRows(rows.slice(offset, offset + INSERT_BATCH_ROW_COUNT))}
       insert into ${queueItems} (position, id, trackId, source, unshuffledIndex)
       select value ->> 'position', value ->> 'id', value ->> 'trackId', value ->> 'source',
         value ->> 'unshuffledIndex'
-      from json_each(${rowsJson})
+      from jsonRows
       where exists (select 1 from ${tracks} where ${tracks.id} = value ->> 'trackId')`);
   }
 }

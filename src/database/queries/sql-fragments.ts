@@ -59,6 +59,15 @@ export function summarizeGroups(groups: { initial: string; rowCount: number }[])
 }
 
 /**
+ * Defines `jsonRows`, a table with each of `rows` in its `value` column. Reading the fields straight
+ * from `json_each` takes three times as long, because it renders the row as text for each field.
+ */
+export function withJsonRows(rows: object[]): SQL {
+  return sql`with jsonRows as materialized (
+    select jsonb(value) as value from json_each(${JSON.stringify(rows)}))`;
+}
+
+/**
  * Inserts `rows`, which all have the same keys. On a primary key conflict it updates the columns
  * that the rows have, except `preservedColumns`.
  */
@@ -78,7 +87,8 @@ export async function upsertRows<Table extends SQLiteTable>(
     .join();
   // Without the WHERE clause, SQLite would parse ON CONFLICT as a join constraint.
   await orm.run(sql`
+    ${withJsonRows(rows)}
     insert into ${table} (${sql.raw(columnList)})
-    select ${sql.raw(valueList)} from json_each(${JSON.stringify(rows)}) where true
+    select ${sql.raw(valueList)} from jsonRows where true
     on conflict do update set ${sql.raw(assignmentList)}`);
 }

@@ -1,10 +1,10 @@
-import { and, eq, gt, notExists, sql } from 'drizzle-orm';
+import { and, eq, notExists, sql } from 'drizzle-orm';
 import type { Orm } from '../database';
 import type { TrackRow } from '../library.types';
 import { trackArtists } from '../schema/artists';
 import { playlistEntries } from '../schema/playlists';
 import { tracks } from '../schema/tracks';
-import { isInList, upsertRows } from './sql-fragments';
+import { createJsonObject, isInList, upsertRows } from './sql-fragments';
 
 /** What the last scan knew about a track's file. */
 export type FileRecord = Pick<
@@ -24,26 +24,27 @@ export type IndexedRow = Omit<TrackRow, 'isFavorite' | 'playCount' | 'lastPlayed
 
 export type TrackArtistRow = typeof trackArtists.$inferSelect;
 
-/** Returns the next `limit` records in id order. */
+const fileRecordJson = createJsonObject({
+  id: tracks.id,
+  storage: tracks.storage,
+  relativePath: tracks.relativePath,
+  sizeBytes: tracks.sizeBytes,
+  modifiedAt: tracks.modifiedAt,
+  coverSignature: tracks.coverSignature,
+  downloadState: tracks.downloadState,
+  isMissing: tracks.isMissing,
+});
+
+/** Returns up to `limit` records in storage order. `lastRowId` is `null` past the last page. */
 export async function listFileRecords(
   orm: Orm,
-  afterId: string,
+  afterRowId: number,
   limit: number,
-): Promise<FileRecord[]> {
-  const page = orm
-    .select()
-    .from(tracks)
-    .where(gt(tracks.id, afterId))
-    .orderBy(tracks.id)
-    .limit(limit);
-  // `JSON.parse` builds the objects natively; Drizzle would map each column in JavaScript.
-  const [recordsJson] = await orm.get<[string]>(sql`
-    select json_group_array(json_object(
-      'id', id, 'storage', storage, 'relativePath', relativePath, 'sizeBytes', sizeBytes,
-      'modifiedAt', modifiedAt, 'coverSignature', coverSignature, 'downloadState', downloadState,
-      'isMissing', json(iif(isMissing, 'true', 'false'))) order by id)
-    from ${page}`);
-  return JSON.parse(recordsJson) as FileRecord[];
+): Promise<{ records: FileRecord[]; lastRowId: number | null }> {
+  const [recordsJson, lastRowId] = await orm.get<[string, number | null]>(sql`
+    select json_group_array(${fileRecordJson}), max(rowid) from ${tracks}
+    where rowid in (select rowid from ${tracks} where rowid > ${afterRowId} order by rowid limit ${limit})`);
+  return { records: JSON.parse(recordsJson) as FileRecord[], lastRowId };
 }
 
 /** Returns hidden rows too. */

@@ -1,4 +1,4 @@
-import { and, count, eq, getTableColumns, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { and, count, eq, getTableColumns, ne, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { SQLiteSelect } from 'drizzle-orm/sqlite-core';
 import type { Orm } from '../database';
 import type {
@@ -44,14 +44,13 @@ export const trackJson = createJsonObject({ ...publicColumns, artworkPath: displ
 
 const selectTracks = (orm: Orm) => orm.select({ trackJson }).from(tracks);
 
-/** Restricts `query`, a selection from `tracks`, to the visible matches in `collection`. */
+/** Restricts `query`, a selection from `tracks`, to the visible tracks of `collection` that pass `filter`. */
 function filterTracks<Query extends SQLiteSelect>(
   query: Query,
   collection: TrackCollection,
-  search: string | undefined,
+  filter: SQL | undefined,
 ): Query {
-  const addFilter = (condition?: SQL) =>
-    query.where(and(isVisible, condition, matchesSearch(searchText, search)));
+  const addFilter = (condition?: SQL) => query.where(and(isVisible, condition, filter));
   switch (collection.type) {
     case 'all':
       return addFilter();
@@ -88,7 +87,7 @@ function selectPage<Query extends SQLiteSelect>(
   collection: TrackCollection,
   { search, offset = 0, limit = NO_LIMIT }: ListOptions,
 ): Query {
-  return filterTracks(query, collection, search)
+  return filterTracks(query, collection, matchesSearch(searchText, search))
     .orderBy(...TRACK_ORDERS[collection.type])
     .limit(limit)
     .offset(offset);
@@ -104,6 +103,16 @@ export async function listTracks(
   );
 }
 
+/** Lists a track once, even if a playlist holds it several times. */
+export async function listCloudOnlyTracks(orm: Orm, collection: TrackCollection): Promise<Track[]> {
+  const isCloudOnly = ne(tracks.downloadState, 'local');
+  const query = filterTracks(selectTracks(orm).$dynamic(), collection, isCloudOnly);
+  const rows = await parseJsonRows<Track>(
+    await query.orderBy(...TRACK_ORDERS[collection.type]).values(),
+  );
+  return [...new Map(rows.map((track) => [track.id, track])).values()];
+}
+
 export async function listTrackIds(
   orm: Orm,
   collection: TrackCollection,
@@ -113,7 +122,7 @@ export async function listTrackIds(
   const order = sql.join(TRACK_ORDERS[collection.type], sql`, `);
   const idsJson = sql<string>`json_group_array(${tracks.id} order by ${order})`;
   const query = orm.select({ idsJson }).from(tracks).$dynamic();
-  const row = await filterTracks(query, collection, search).get();
+  const row = await filterTracks(query, collection, matchesSearch(searchText, search)).get();
   return JSON.parse(row?.idsJson ?? '[]') as string[];
 }
 
@@ -133,7 +142,9 @@ export async function getTrackSummary(
     .select({ initial, rowCount: count(), durationMs: sql<number>`sum(${tracks.durationMs})` })
     .from(tracks)
     .$dynamic();
-  const groups = await filterTracks(query, collection, search).groupBy(initial).orderBy(initial);
+  const groups = await filterTracks(query, collection, matchesSearch(searchText, search))
+    .groupBy(initial)
+    .orderBy(initial);
   const durationMs = groups.reduce((sum, group) => sum + group.durationMs, 0);
   return { ...summarizeGroups(groups), durationMs };
 }

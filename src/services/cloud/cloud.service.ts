@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import type { Database } from '@/database/database';
 import * as storageQueries from '@/database/queries/storage.queries';
+import { listCloudOnlyTracks } from '@/database/queries/tracks.queries';
 import { createTaskQueue } from '@/lib/task-queue';
 import { normalizeUnicode } from '@/lib/text-keys';
 import type { BackgroundTimer } from '@/ports/background-timer';
@@ -34,8 +35,7 @@ interface Dependencies {
 }
 
 export function createCloudService(dependencies: Dependencies): CloudService {
-  const { cloudDrive, database, library, network, scan, settings, storageRoots, toasts } =
-    dependencies;
+  const { cloudDrive, database, network, scan, settings, storageRoots, toasts } = dependencies;
   const store = createStore<CloudState>(() => ({
     drive: null,
     progressByPath: new Map(),
@@ -116,11 +116,7 @@ export function createCloudService(dependencies: Dependencies): CloudService {
     cancelDownloads: () => void batch.cancelDownloads(),
     getStorageUsage: () => storageQueries.getStorageUsage(database.orm),
     hasCloudTracks: () => storageQueries.hasCloudTracks(database.orm),
-
-    async listCloudOnlyTracks(collection) {
-      const tracks = await library.getTracks([...new Set(await library.listTrackIds(collection))]);
-      return tracks.filter((track) => track.downloadState !== 'local');
-    },
+    listCloudOnlyTracks: (collection) => listCloudOnlyTracks(database.orm, collection),
 
     async start() {
       subscriptions = [

@@ -70,12 +70,12 @@ export async function planScan(orm: Orm, audioFiles: Map<string, AudioFile>): Pr
     }
   }
 
-  let lastId: string | undefined = '';
-  while (lastId !== undefined) {
-    const records: FileRecord[] = await listFileRecords(orm, lastId, RECORD_PAGE_SIZE);
-    records.forEach(classifyRecord);
-    lastId = records[RECORD_PAGE_SIZE - 1]?.id;
-    if (lastId !== undefined) await yieldToEventLoop();
+  let page = await listFileRecords(orm, 0, RECORD_PAGE_SIZE);
+  while (page.lastRowId !== null) {
+    page.records.forEach(classifyRecord);
+    if (page.records.length < RECORD_PAGE_SIZE) break;
+    await yieldToEventLoop();
+    page = await listFileRecords(orm, page.lastRowId, RECORD_PAGE_SIZE);
   }
   return { ...plan, filesToIndex: [...filesToIndex.values()] };
 }
