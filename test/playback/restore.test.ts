@@ -1,4 +1,4 @@
-import { rmSync } from 'node:fs';
+import { renameSync, rmSync } from 'node:fs';
 import { selectQueueRows } from '@/database/queries/queue.queries';
 import { SAVE_DELAY_MS } from '@/services/playback/storage/playback-autosave';
 import { createTestApp } from '../support/create-test-app';
@@ -111,6 +111,21 @@ test('a restored file that has disappeared shows no error at launch', async () =
 
   await waitForStatus(nextApp, 'paused');
   expect(getToast(nextApp)).toBeNull();
+});
+
+test('Play while the storage is unavailable keeps the track and its position', async () => {
+  const app = await createPlaybackApp();
+  await playSongs(app, ['A', 'B', 'C'], 1);
+  app.services.playback.seekTo(8000);
+  await app.stopApp();
+  renameSync(app.musicDirectory, `${app.musicDirectory}-unmounted`);
+  const nextApp = await restartApp(app);
+  await nextApp.services.scan.scanLibrary();
+
+  nextApp.services.playback.play();
+
+  await waitForStatus(nextApp, 'paused');
+  expect(getPlayback(nextApp)).toMatchObject({ queue: { currentIndex: 1 }, positionMs: 8000 });
 });
 
 test('an unreadable saved state restores the queue from its start', async () => {

@@ -93,6 +93,25 @@ test('stops after one pass when every track is offline under repeat all', async 
   expect(app.preparedTitles).toEqual(['A', 'B', 'C']);
 });
 
+test.each(['off', 'all'])(
+  'keeps the track and its position when nothing further is downloaded, under repeat %s',
+  async (repeat) => {
+    let status = 'ready';
+    const app = await createAppWithTrackAccess(() => status);
+    const { playback } = app.services;
+    playback.setRepeat(repeat);
+    await playSongs(app, ['A', 'B', 'C'], 1);
+    playback.seekTo(8000);
+    playback.releaseEngine();
+    status = 'offline';
+
+    playback.play();
+
+    await waitForStatus(app, 'paused');
+    expect(getPlayback(app)).toMatchObject({ currentTrack: { title: 'B' }, positionMs: 8000 });
+  },
+);
+
 test('a failed download offers a retry that plays the track', async () => {
   let status = 'failed';
   const app = await createAppWithTrackAccess(() => status);

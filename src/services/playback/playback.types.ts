@@ -36,6 +36,14 @@ export interface Preload {
   preparedTrack: PreparedTrack | null;
 }
 
+/** Where playback stood when it began to pass over unavailable items. */
+export interface PassOrigin {
+  itemId: number;
+  positionMs: number;
+  /** `null` if the library hides the track. */
+  track: Track | null;
+}
+
 export interface PlaybackState {
   /** `idle` means an empty queue. */
   status: PlaybackStatus;
@@ -70,6 +78,7 @@ export interface PlaybackState {
   failureCount: number;
   /** The direction in which unavailable items are passed over. */
   skipStep: 1 | -1;
+  passOrigin: PassOrigin | null;
   /** `suspension`: the native side paused the engine and has not reported why. */
   pauseCause: 'interruption' | 'suspension' | null;
 }

@@ -31,6 +31,7 @@ function advancePosition({ state, effects }: Transition, positionMs: number): vo
 export function handleLoaded({ state, effects }: Transition, event: EventOfType<'loaded'>): void {
   if (event.loadId !== state.loadId) return;
   state.loadPhase = 'loaded';
+  state.passOrigin = null;
   setFormat(state, event.format);
   if (state.seekTargetMs === null) {
     state.positionMs = event.positionMs;

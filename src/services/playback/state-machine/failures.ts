@@ -1,8 +1,8 @@
 import type { Track } from '@/database/library.types';
-import type { PlaybackState } from '../playback.types';
-import { getCurrentItem } from '../queue/queue';
+import type { PassOrigin, PlaybackState } from '../playback.types';
+import { findItemIndex, getCurrentItem } from '../queue/queue';
 import type { EventOfType, Transition } from './events';
-import { getSkipIndex, startItemOrFinish, unloadTrack } from './loading';
+import { getSkipIndex, selectItem, startItemOrFinish, unloadTrack } from './loading';
 import { beginNewPass } from './transport';
 
 /** Returns `null` if `currentTrack` still describes the previous item. */
@@ -54,13 +54,29 @@ export function handleSkipTimerElapsed(transition: Transition, loadId: number): 
   startItemOrFinish(transition, getSkipIndex(state, 1));
 }
 
+/** Pauses where the pass began, so that playback can continue there once the track is available. */
+function returnToOrigin(transition: Transition, { itemId, positionMs, track }: PassOrigin): void {
+  const { state } = transition;
+  const index = findItemIndex(state.queue, itemId);
+  state.shouldPlay = false;
+  state.currentTrack = null;
+  if (index >= 0) {
+    selectItem(state, index);
+    state.positionMs = positionMs;
+    state.durationMs = track?.durationMs ?? 0;
+    state.currentTrack = track;
+  }
+  abandonLoad(transition);
+}
+
 /** Passes over the item at once, in the direction of the skip that reached it. */
 export function handleTrackUnavailable(
   transition: Transition,
   { loadId, reason }: EventOfType<'trackUnavailable'>,
 ): void {
   const { state, effects } = transition;
-  if (loadId !== state.loadId) return;
+  const item = getCurrentItem(state.queue);
+  if (loadId !== state.loadId || item === undefined) return;
 
   const track = reason === 'offline' ? getTrackOfCurrentItem(state) : null;
   if (state.shouldPlay && state.failureCount === 0) {
@@ -69,11 +85,11 @@ export function handleTrackUnavailable(
 
   if (state.skipStep === -1 && getSkipIndex(state, -1) === null) beginNewPass(state);
   state.failureCount++;
-  if (hasTriedEveryItem(state)) {
-    state.shouldPlay = false;
-    state.currentTrack = track;
-    abandonLoad(transition);
-    return;
-  }
-  startItemOrFinish(transition, getSkipIndex(state, state.skipStep));
+  state.passOrigin ??= { itemId: item.id, positionMs: state.positionMs, track };
+  const index = getSkipIndex(state, state.skipStep);
+  // A hidden track cannot be shown, so the search for another continues from the first item.
+  const isPassComplete =
+    hasTriedEveryItem(state) || (index === null && state.passOrigin.track !== null);
+  if (isPassComplete) returnToOrigin(transition, state.passOrigin);
+  else startItemOrFinish(transition, index);
 }

@@ -26,5 +26,6 @@ export const INITIAL_PLAYBACK_STATE: PlaybackState = {
   isPlayCounted: false,
   failureCount: 0,
   skipStep: 1,
+  passOrigin: null,
   pauseCause: null,
 };

@@ -16,6 +16,7 @@ const RESTART_THRESHOLD_MS = 3000;
 export function beginNewPass(state: PlaybackState, skipStep: 1 | -1 = 1): void {
   state.failureCount = 0;
   state.skipStep = skipStep;
+  state.passOrigin = null;
 }
 
 export function requestPlayback(state: PlaybackState): void {
