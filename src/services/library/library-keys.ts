@@ -10,7 +10,14 @@ interface FileIdentity {
 
 /** Matches "CD1", "Disc 2 - Bonus", "Disque 3" and "Album (Disc 1)". */
 const DISC_DIRECTORY_NAME =
-  /^(?:(.*?)[\s._([-]+)?(?:cd|dis[ck]|disque)[\s._-]*(\d{1,3})(?:$|[)\]]|\s*[-–:([](?!\d)|\s+of\s)/i;
+  /^(?:(.*?)[\s._([-]+)?(?:cd|dis[ck]|disque)[\s._-]*(\d{1,3})(?:$|[)\]]|\s*[-–:([](?!\d)|\s*\(\d{4}\)|\s+of\s)/i;
+
+/**
+ * Matches "Disc 1 The Early Years" and a tagger's name for a medium, such as "Digital Media 02",
+ * but not a format, such as "CD 16 bit" or "SACD 5.1".
+ */
+const MEDIUM_DIRECTORY_NAME =
+  /^(?:cd|dis[ck]|disque|sacd|(?:12 )?vinyl|digital media)[\s._-]*(\d{1,2})(?:$|[\s._]+(?!bit|khz)[a-z])/i;
 
 export interface AlbumLocation {
   /** Equal for all disc directories of an album. */
@@ -20,9 +27,11 @@ export interface AlbumLocation {
 }
 
 export function locateAlbum(directory: string): AlbumLocation {
-  const match = DISC_DIRECTORY_NAME.exec(getBaseName(directory));
-  if (match === null) return { albumDirectory: directory, discNo: null };
-  const [, albumName, discNo] = match;
+  const name = getBaseName(directory);
+  const discMatch = DISC_DIRECTORY_NAME.exec(name);
+  const albumName = discMatch?.[1];
+  const discNo = discMatch?.[2] ?? MEDIUM_DIRECTORY_NAME.exec(name)?.[1];
+  if (discNo === undefined) return { albumDirectory: directory, discNo: null };
   const parentPath = getParentPath(directory);
   const albumDirectory = albumName ? joinPath(parentPath, albumName) : parentPath;
   return { albumDirectory, discNo: Number(discNo) };
