@@ -1,4 +1,4 @@
-import { appendToGroup } from '@/lib/batches';
+import { appendToGroup } from '@/lib/groups';
 import { foldCase } from '@/lib/text-keys';
 import { forEachInSlices } from '@/lib/time-slicing';
 import type { MediaProbe } from '@/ports/media-probe';

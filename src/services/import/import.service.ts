@@ -1,5 +1,5 @@
 import { createStore } from 'zustand/vanilla';
-import { groupItems } from '@/lib/batches';
+import { groupItems } from '@/lib/groups';
 import type { FilePicker } from '@/ports/file-picker';
 import type { DirectoryEntry, FileEntry } from '@/ports/file-storage';
 import { collectSources } from './collect-sources';

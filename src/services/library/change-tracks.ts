@@ -12,7 +12,8 @@ import {
   listMultiEditionKeys,
   listTrackGroups,
 } from '@/database/queries/track-groups.queries';
-import { groupItems, splitIntoBatches } from '@/lib/batches';
+import { splitIntoBatches } from '@/lib/batches';
+import { groupItems } from '@/lib/groups';
 import { createSearchText, createSortKey } from '@/lib/text-keys';
 import { yieldToEventLoop } from '@/lib/time-slicing';
 import { createAlbumRow, groupAlbums } from './group-albums';

@@ -1,6 +1,6 @@
 import type { AlbumRow } from '@/database/library.types';
 import type { TrackGroup } from '@/database/queries/track-groups.queries';
-import { groupItems } from '@/lib/batches';
+import { groupItems } from '@/lib/groups';
 import { createSearchText, createSortKey, foldText } from '@/lib/text-keys';
 import { createAlbumId, createArtistId } from './library-keys';
 import { UNKNOWN_ARTIST, VARIOUS_ARTISTS } from './placeholder-names';

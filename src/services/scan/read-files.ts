@@ -1,4 +1,4 @@
-import { mapConcurrently } from '@/lib/batches';
+import { mapConcurrently } from '@/lib/map-concurrently';
 import { createTaskQueue } from '@/lib/task-queue';
 import { createTimeSlicer } from '@/lib/time-slicing';
 import type { Device } from '@/ports/device';

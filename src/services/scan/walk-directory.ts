@@ -1,4 +1,4 @@
-import { mapConcurrently } from '@/lib/batches';
+import { mapConcurrently } from '@/lib/map-concurrently';
 import { joinPath } from '@/lib/relative-paths';
 import { forEachInSlices } from '@/lib/time-slicing';
 import type { FileEntry, FileStorage } from '@/ports/file-storage';

@@ -1,4 +1,4 @@
-import { appendToGroup } from '@/lib/batches';
+import { appendToGroup } from '@/lib/groups';
 import type { RawTag } from '@/ports/media-probe';
 import { MAX_ARTISTS_PER_TRACK, MAX_TAG_LENGTH } from '../library/limits';
 import { normalizeTagKey, TAG_FIELD_KEYS, type TagField } from './tag-fields';
