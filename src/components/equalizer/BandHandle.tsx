@@ -2,12 +2,9 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { Text } from '@/components/ui';
 import { useTranslation } from '@/hooks/useTranslation';
+import { clampToRange } from '@/lib/range';
 import type { EqualizerBand } from '@/ports/audio-engine';
-import {
-  clampToRange,
-  snapParameter,
-  type ParameterRanges,
-} from '@/services/equalizer/equalizer-limits';
+import { snapParameter, type ParameterRanges } from '@/services/equalizer/equalizer-limits';
 import { formatParameter } from '@/services/equalizer/format-equalizer';
 import { colors, radii, sizes } from '@/theme';
 import {

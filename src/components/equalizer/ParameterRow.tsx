@@ -4,11 +4,8 @@ import { Slider, Text, Touchable } from '@/components/ui';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useTranslation } from '@/hooks/useTranslation';
 import { convertFromLogFraction, convertToLogFraction } from '@/lib/logarithmic-scale';
-import {
-  snapParameter,
-  type EqualizerParameter,
-  type Range,
-} from '@/services/equalizer/equalizer-limits';
+import type { Range } from '@/lib/range';
+import { snapParameter, type EqualizerParameter } from '@/services/equalizer/equalizer-limits';
 import { formatParameter } from '@/services/equalizer/format-equalizer';
 import { colors, radii, sizes, spacing } from '@/theme';
 import { ValuePromptSheet } from './ValuePromptSheet';

@@ -3,11 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { BottomSheet, Button, TextField } from '@/components/ui';
 import { useTranslation } from '@/hooks/useTranslation';
 import { parseDecimal } from '@/lib/parse-decimal';
-import {
-  isInRange,
-  type EqualizerParameter,
-  type Range,
-} from '@/services/equalizer/equalizer-limits';
+import { isInRange, type Range } from '@/lib/range';
+import { type EqualizerParameter } from '@/services/equalizer/equalizer-limits';
 import { spacing } from '@/theme';
 
 const UNITS: Record<EqualizerParameter, string | null> = {

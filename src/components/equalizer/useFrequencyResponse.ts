@@ -2,7 +2,8 @@ import { useEffect, useState } from 'react';
 import { useServices } from '@/hooks/useServices';
 import { createCoalescedTask } from '@/lib/coalesced-task';
 import { createLogSequence } from '@/lib/logarithmic-scale';
-import { EDITOR_RANGES, isInRange } from '@/services/equalizer/equalizer-limits';
+import { isInRange } from '@/lib/range';
+import { EDITOR_RANGES } from '@/services/equalizer/equalizer-limits';
 
 export interface ResponsePoint {
   freqHz: number;

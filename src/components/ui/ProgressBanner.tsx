@@ -1,11 +1,13 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useTranslation } from '@/hooks/useTranslation';
+import { clampToRange } from '@/lib/range';
 import { colors, radii, spacing } from '@/theme';
 import { Card } from './Card';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
-const toPercent = (fraction: number) => Math.floor(Math.min(1, Math.max(0, fraction)) * 100);
+const toPercent = (fraction: number) =>
+  Math.floor(clampToRange(fraction, { min: 0, max: 1 }) * 100);
 
 function ProgressBar({ fraction }: { fraction: number }) {
   return (

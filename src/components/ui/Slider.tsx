@@ -6,6 +6,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import { clampToRange } from '@/lib/range';
 import { colors, sizes, type ColorName } from '@/theme';
 
 /** One screen-reader increment covers at least this fraction of the range. */
@@ -50,7 +51,7 @@ export function Slider({
       ? Math.max(1, Math.round(minimumDistance / step)) * step
       : minimumDistance;
     const offset = nativeEvent.actionName === 'increment' ? distance : -distance;
-    const nextValue = Math.min(maximumValue, Math.max(minimumValue, value + offset));
+    const nextValue = clampToRange(value + offset, { min: minimumValue, max: maximumValue });
     onChange?.(nextValue);
     onSlidingComplete?.(nextValue);
   }

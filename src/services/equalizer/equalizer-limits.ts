@@ -1,9 +1,5 @@
+import { clampToRange, type Range } from '@/lib/range';
 import type { EqualizerConfiguration } from '@/ports/audio-engine';
-
-export interface Range {
-  min: number;
-  max: number;
-}
 
 export type EqualizerParameter = 'preampDb' | 'freqHz' | 'gainDb' | 'q';
 
@@ -30,14 +26,6 @@ export const IMPORT_RANGES: ParameterRanges = {
   gainDb: { min: -60, max: 60 },
   q: { min: 0.01, max: 100 },
 };
-
-export function isInRange(value: number, { min, max }: Range): boolean {
-  return value >= min && value <= max;
-}
-
-export function clampToRange(value: number, { min, max }: Range): number {
-  return Math.min(Math.max(value, min), max);
-}
 
 /** Widens the editor's ranges to hold `configurations`, so that editing never makes a value jump. */
 export function getEditableRanges(configurations: EqualizerConfiguration[]): ParameterRanges {

@@ -1,14 +1,12 @@
 import { parseDecimal } from '@/lib/parse-decimal';
+import { clampToRange, isInRange, type Range } from '@/lib/range';
 import type { EqualizerBand, EqualizerBandType } from '@/ports/audio-engine';
 import {
-  clampToRange,
   EDITOR_RANGES,
   IMPORT_RANGES,
-  isInRange,
   MAX_BAND_COUNT,
   MAX_CURVE_POINT_COUNT,
   MAX_TEXT_LENGTH,
-  type Range,
 } from './equalizer-limits';
 import { EqualizerTextError } from './equalizer-text-error';
 

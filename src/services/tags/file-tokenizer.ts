@@ -4,6 +4,7 @@ import {
   type INormalizedReadChunkOptions,
   type IRandomAccessFileInfo,
 } from 'strtok3';
+import { clampToRange } from '@/lib/range';
 import type { FileStorage } from '@/ports/file-storage';
 
 /** The parsers read a few bytes at a time, so each storage call fetches at least this much. */
@@ -46,7 +47,10 @@ export class FileTokenizer extends AbstractRandomAccessTokenizer {
   }
 
   private async loadWindow(offset: number, requiredBytes: number): Promise<void> {
-    const preferredBytes = Math.min(Math.max(requiredBytes, MIN_READ_BYTES), MAX_READ_BYTES);
+    const preferredBytes = clampToRange(requiredBytes, {
+      min: MIN_READ_BYTES,
+      max: MAX_READ_BYTES,
+    });
     const length = Math.min(preferredBytes, this.fileInfo.size - offset);
     this.window = await this.fileStorage.readBytes(this.path, offset, length);
     this.windowOffset = offset;

@@ -1,3 +1,4 @@
+import { clampToRange } from '@/lib/range';
 import type { PlaybackState } from '../playback.types';
 import { findItemIndex } from '../queue/queue';
 import { jumpToIndex, replaceContext } from '../queue/queue-edits';
@@ -53,7 +54,7 @@ export function pausePlayback(
 export function seekTo({ state, effects }: Transition, requestedPositionMs: number): void {
   if (state.status === 'idle' || !Number.isFinite(requestedPositionMs)) return;
   const endMs = state.durationMs > 0 ? state.durationMs : Infinity;
-  const positionMs = Math.min(Math.max(0, Math.round(requestedPositionMs)), endMs);
+  const positionMs = clampToRange(Math.round(requestedPositionMs), { min: 0, max: endMs });
   state.positionMs = positionMs;
   state.seekTargetMs = positionMs;
   if (state.loadPhase === 'loaded')
