@@ -6,12 +6,12 @@ import { useSaveAction } from '@/hooks/useSaveAction';
 import { useServices } from '@/hooks/useServices';
 import { useTranslation } from '@/hooks/useTranslation';
 import { formatFileBadge, formatResolutionBadge } from '@/lib/format-badge';
+import { joinDetails } from '@/lib/join-details';
 import { getAlbumPath, getArtistPath } from '@/navigation/routes';
 import { useOpenLibraryPage } from '@/navigation/useOpenLibraryPage';
 import { localizeName } from '@/services/library/placeholder-names';
 import { ActionSheetHeader, HEADER_ARTWORK_SIZE } from './ActionSheetHeader';
 import { AddToPlaylistSheet } from './AddToPlaylistSheet';
-import { joinDetails } from './format-library-text';
 import { RemoveTrackSheet } from './RemoveTrackSheet';
 import { useQueueActions } from './useQueueActions';
 

@@ -1,16 +1,12 @@
 import type { Artist, Track } from '@/database/library.types';
 import type { Translator } from '@/i18n';
+import { joinDetails } from '@/lib/join-details';
 import { localizeName } from '@/services/library/placeholder-names';
 
 type Translate = Translator['translate'];
 
 const MINUTES_PER_HOUR = 60;
 const HOURS_PER_DAY = 24;
-
-/** Joins the parts that are present with a middle dot. */
-export function joinDetails(parts: (string | number | null | false)[]): string {
-  return parts.filter(Boolean).join(' · ');
-}
 
 /** Returns "40 s", "48 min", "1 h 05 min" or, from two days on, "6 days". */
 export function formatTotalDuration(durationMs: number, translate: Translate): string {
@@ -28,18 +24,18 @@ export function formatTotalDuration(durationMs: number, translate: Translate): s
 
 /** Returns "24 songs · 1 h 52 min". */
 export function formatSongTotals(count: number, durationMs: number, translate: Translate): string {
-  return joinDetails([
+  return joinDetails(
     translate('common.songCount', { count }),
     durationMs > 0 && formatTotalDuration(durationMs, translate),
-  ]);
+  );
 }
 
 /** Returns "3 albums · 31 songs". */
 export function formatArtistTotals(artist: Artist, translate: Translate): string {
-  return joinDetails([
+  return joinDetails(
     translate('common.albumCount', { count: artist.albumCount }),
     translate('common.songCount', { count: artist.trackCount }),
-  ]);
+  );
 }
 
 /** The accessibility label of a track's row. */

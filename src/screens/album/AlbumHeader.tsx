@@ -1,11 +1,12 @@
 import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 import { CoverHeader, useCoverSize } from '@/components/library/CoverHeader';
-import { formatTotalDuration, joinDetails } from '@/components/library/format-library-text';
+import { formatTotalDuration } from '@/components/library/format-library-text';
 import { Artwork, Badge, Text, Touchable } from '@/components/ui';
 import type { Album } from '@/database/library.types';
 import { useTranslation } from '@/hooks/useTranslation';
 import { formatFileBadge, formatResolutionBadge } from '@/lib/format-badge';
+import { joinDetails } from '@/lib/join-details';
 import { getArtistPath } from '@/navigation/routes';
 import { localizeName } from '@/services/library/placeholder-names';
 import { radii, spacing } from '@/theme';
@@ -52,11 +53,11 @@ export function AlbumHeader({ album }: { album: Album }) {
       )}
       <View style={styles.details}>
         <Text variant="caption" color="textSecondary" align="center" numberOfLines={2}>
-          {joinDetails([
+          {joinDetails(
             album.genre,
             album.year,
             durationMs > 0 && formatTotalDuration(durationMs, translate),
-          ])}
+          )}
         </Text>
         {badge !== null && (
           <Badge label={badge} tone={formatResolutionBadge(album) === null ? 'neutral' : 'cyan'} />

@@ -1,5 +1,6 @@
 import type { Translator } from '@/i18n';
 import { formatDsdName, getCodecName, isDsdCodec } from '@/lib/format-badge';
+import { joinDetails } from '@/lib/join-details';
 import type { SignalFormat } from '@/ports/audio-engine';
 import type { AudioRoute } from '@/ports/audio-route';
 import { formatParameter } from '../equalizer/format-equalizer';
@@ -27,10 +28,6 @@ export interface SignalPath {
   stages: SignalStage[];
   /** `bitPerfect` needs the platform's confirmation. `unaltered` speaks for the engine only. */
   verdict: 'bitPerfect' | 'unaltered' | 'processed' | 'converted';
-}
-
-function joinDetails(...details: (string | false | undefined)[]): string {
-  return details.filter(Boolean).join(' · ');
 }
 
 function formatRate(sampleRate: number, { formatNumber }: Translator): string {
