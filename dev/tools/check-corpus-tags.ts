@@ -1,10 +1,11 @@
-// Usage: npm run check-corpus-tags -- CORPUS_DIRECTORY
+// Usage: npm run check-corpus-tags -- DIRECTORY
 // Scans the directory and compares each track with the directory's manifest.json.
 import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import type { Track } from '@/database/library.types';
 import { buildEngine } from '../engine/build-engine';
+import { readDirectoryArgument, runTool } from './command-line';
 import { scanDirectory } from './scan-directory';
 
 const DURATION_TOLERANCE_MS = 100;
@@ -54,9 +55,7 @@ function listMismatches(entry: ManifestEntry, track: Track | undefined): string[
   });
 }
 
-async function checkCorpusTags(directoryArgument: string | undefined): Promise<void> {
-  if (!directoryArgument) throw new Error('Usage: check-corpus-tags CORPUS_DIRECTORY');
-  const directory = path.resolve(process.env.INIT_CWD ?? '', directoryArgument);
+async function checkCorpusTags(directory: string): Promise<void> {
   const manifestText = readFileSync(path.join(directory, 'manifest.json'), 'utf8');
   const manifest = JSON.parse(manifestText) as ManifestEntry[];
   await buildEngine();
@@ -80,7 +79,4 @@ async function checkCorpusTags(directoryArgument: string | undefined): Promise<v
   if (matchCount < manifest.length) process.exitCode = 1;
 }
 
-checkCorpusTags(process.argv[2]).catch((error: Error) => {
-  console.error(error.message);
-  process.exitCode = 1;
-});
+runTool(() => checkCorpusTags(readDirectoryArgument('check-corpus-tags')));

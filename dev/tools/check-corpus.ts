@@ -1,11 +1,12 @@
 import { createHash } from 'node:crypto';
 import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
-import { join, resolve } from 'node:path';
+import { join } from 'node:path';
 
 import { buildEngine } from '../engine/build-engine';
 import { createHostEngine, type HostEngine } from '../engine/host-engine';
 import { playTracks } from '../engine/play-tracks';
+import { readDirectoryArgument, runTool } from './command-line';
 
 interface ManifestEntry {
   path: string;
@@ -96,13 +97,4 @@ async function checkCorpus(corpusDirectory: string): Promise<void> {
   if (failureCount > 0) process.exitCode = 1;
 }
 
-async function main(): Promise<void> {
-  const corpusDirectory = process.argv[2];
-  if (!corpusDirectory) throw new Error('usage: npm run check-corpus -- DIRECTORY');
-  await checkCorpus(resolve(process.env.INIT_CWD ?? '.', corpusDirectory));
-}
-
-main().catch((error: Error) => {
-  console.error(error.message);
-  process.exitCode = 1;
-});
+runTool(() => checkCorpus(readDirectoryArgument('check-corpus')));

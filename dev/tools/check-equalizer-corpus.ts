@@ -3,7 +3,7 @@
 import { execFileSync } from 'node:child_process';
 import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
-import { join, resolve } from 'node:path';
+import { join } from 'node:path';
 import { createLogSequence } from '@/lib/logarithmic-scale';
 import { isInRange } from '@/lib/range';
 import { EDITOR_RANGES } from '@/services/equalizer/equalizer-limits';
@@ -16,6 +16,7 @@ import {
   encodeImpulseFile,
   measureResponseDb,
 } from '../measurement/equalizer-response';
+import { readDirectoryArgument, runTool } from './command-line';
 
 interface ManifestEntry {
   /** Relative to the parent of the manifest's directory. */
@@ -108,13 +109,4 @@ async function checkCorpus(directory: string): Promise<void> {
   }
 }
 
-async function main(): Promise<void> {
-  const directory = process.argv[2];
-  if (!directory) throw new Error('usage: npm run check-equalizer-corpus -- DIRECTORY');
-  await checkCorpus(resolve(process.env.INIT_CWD ?? '.', directory));
-}
-
-main().catch((error: Error) => {
-  console.error(error.message);
-  process.exitCode = 1;
-});
+runTool(() => checkCorpus(readDirectoryArgument('check-equalizer-corpus')));

@@ -1,6 +1,6 @@
 import { statSync } from 'node:fs';
-import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
+import { resolveArgumentPath } from './command-line';
 
 const USAGE = `usage: npm run --silent render-audio -- [options] --output-path PATH FILE...
   --sample-format s32le|f64le     default: s32le
@@ -40,11 +40,6 @@ function parseStartMs(text: string): number {
   throw new Error(`Invalid --start-ms ${text}; expected a number of at least 0`);
 }
 
-/** npm runs scripts in the project's root, and keeps the caller's directory in INIT_CWD. */
-function resolvePath(path: string): string {
-  return resolve(process.env.INIT_CWD ?? '.', path);
-}
-
 function isSameFile(firstPath: string, secondPath: string): boolean {
   const [first, second] = [firstPath, secondPath].map((path) =>
     statSync(path, { throwIfNoEntry: false }),
@@ -71,8 +66,8 @@ export function parseRenderOptions(commandArguments: string[]) {
     },
   });
   if (!values['output-path'] || positionals.length === 0) throw new Error(USAGE);
-  const outputPath = resolvePath(values['output-path']);
-  const inputPaths = positionals.map(resolvePath);
+  const outputPath = resolveArgumentPath(values['output-path']);
+  const inputPaths = positionals.map(resolveArgumentPath);
   if (inputPaths.some((inputPath) => isSameFile(inputPath, outputPath))) {
     throw new Error(`Invalid --output-path ${outputPath}; it is also an input file`);
   }
@@ -86,6 +81,6 @@ export function parseRenderOptions(commandArguments: string[]) {
     startMs: parseStartMs(values['start-ms']),
     replayGainMode: parseChoice('replay-gain', values['replay-gain'], ['off', 'track', 'album']),
     dsdOutput: parseChoice('dsd-output', values['dsd-output'], ['pcm', 'dop']),
-    equalizerPath: values['equalizer-path'] && resolvePath(values['equalizer-path']),
+    equalizerPath: values['equalizer-path'] && resolveArgumentPath(values['equalizer-path']),
   };
 }

@@ -12,6 +12,7 @@ import { buildEngine } from '../engine/build-engine';
 import { createHostEngine, type HostEngine } from '../engine/host-engine';
 import { playTracks } from '../engine/play-tracks';
 import type * as FileStorageModule from '../stand-ins/node-file-storage';
+import { runTool } from './command-line';
 import { parseRenderOptions, type RenderOptions } from './render-audio-options';
 
 const BUFFER_SAMPLE_COUNT = 1 << 19;
@@ -109,7 +110,4 @@ async function main(): Promise<void> {
   await renderAudio(host, options).finally(host.dispose);
 }
 
-main().catch((error: Error) => {
-  console.error(error.message);
-  process.exitCode = 1;
-});
+runTool(main);

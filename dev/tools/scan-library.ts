@@ -1,12 +1,12 @@
 // Usage: npm run --silent scan-library -- DIRECTORY --data-directory PATH
 // Indexes DIRECTORY in place and prints {"parsedCount", "albumCount", "tracks"} as JSON.
 import { statSync } from 'node:fs';
-import path from 'node:path';
 import { parseArgs } from 'node:util';
 import { buildEngine } from '../engine/build-engine';
+import { resolveArgumentPath, runTool } from './command-line';
 import { scanDirectory } from './scan-directory';
 
-async function runCommand(): Promise<void> {
+async function main(): Promise<void> {
   const { positionals, values } = parseArgs({
     allowPositionals: true,
     options: { 'data-directory': { type: 'string' } },
@@ -16,17 +16,15 @@ async function runCommand(): Promise<void> {
   if (positionals.length !== 1 || !directory || !dataDirectory) {
     throw new Error('Usage: scan-library DIRECTORY --data-directory PATH');
   }
-  // npm runs a script in the package root, and records the caller's directory in INIT_CWD.
-  const resolveArgument = (argument: string) => path.resolve(process.env.INIT_CWD ?? '', argument);
-  if (!statSync(resolveArgument(directory), { throwIfNoEntry: false })?.isDirectory()) {
+  if (!statSync(resolveArgumentPath(directory), { throwIfNoEntry: false })?.isDirectory()) {
     throw new Error(`DIRECTORY=${directory} is not a directory`);
   }
   await buildEngine();
-  const report = await scanDirectory(resolveArgument(directory), resolveArgument(dataDirectory));
+  const report = await scanDirectory(
+    resolveArgumentPath(directory),
+    resolveArgumentPath(dataDirectory),
+  );
   console.log(JSON.stringify(report));
 }
 
-runCommand().catch((error: Error) => {
-  console.error(error.message);
-  process.exitCode = 1;
-});
+runTool(main);
