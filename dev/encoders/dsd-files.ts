@@ -1,4 +1,5 @@
 import { DSD64_RATE, type DsdChannel } from './dsd-modulator';
+import { encodeBigEndian, encodeLittleEndian } from './integers';
 
 export interface DsdContent {
   /** All of one length. */
@@ -24,14 +25,6 @@ const DFF_CHANNEL_IDS = [
 const REVERSED_BYTES = Uint8Array.from({ length: 256 }, (_, byte) =>
   parseInt([...byte.toString(2).padStart(8, '0')].reverse().join(''), 2),
 );
-
-function encodeBigEndian(value: number, byteCount: number): Buffer {
-  return Buffer.from(value.toString(16).padStart(byteCount * 2, '0'), 'hex');
-}
-
-function encodeLittleEndian(value: number, byteCount: number): Buffer {
-  return encodeBigEndian(value, byteCount).reverse();
-}
 
 export function interleaveChannels(channels: DsdChannel[]): Buffer {
   const bytes = Buffer.alloc(channels.length * (channels[0]?.length ?? 0));

@@ -2,7 +2,7 @@ import { cpSync } from 'node:fs';
 import { createPicture, writeFileWithParents } from '../support/audio-files';
 import { createTemporaryDirectory } from '../support/cleanup';
 import { createCloudApp, readRoots } from '../support/cloud-app';
-import { waitUntil } from '../support/playback-app';
+import { waitUntil } from '../support/wait-until';
 
 const FILES = { 'Blue/1.flac': { title: 'One' }, 'Red/2.flac': { title: 'Two' } };
 const TIMEOUT_MS = 180_000;

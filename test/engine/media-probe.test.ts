@@ -4,10 +4,11 @@ import { join } from 'node:path';
 import { describe, expect, test } from 'vitest';
 
 import { encodeDff } from '../../dev/encoders/dsd-files';
+import { encodeBigEndian, encodeLittleEndian } from '../../dev/encoders/integers';
 import { createHostMediaProbe } from '../../dev/engine/host-media-probe';
 import { getFixturePath, LOSSLESS_FIXTURES, LOSSY_FIXTURES } from '../fixtures/audio/catalog';
 import { type AudioFileOptions, createAudioFile, createPicture } from '../support/audio-files';
-import { concatBytes, encodeBigEndian, encodeLittleEndian } from '../support/audio-files/bytes';
+import { concatBytes } from '../support/audio-files/bytes';
 import { createTemporaryDirectory } from '../support/cleanup';
 import { writeTemporaryFile } from './engine-harness';
 

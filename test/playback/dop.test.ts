@@ -9,8 +9,8 @@ import {
   renderAudio,
   waitForPreload,
   waitForStatus,
-  waitUntil,
 } from '../support/playback-app';
+import { waitUntil } from '../support/wait-until';
 
 const SONGS = [{ title: 'Dsd', format: 'dsf', durationMs: 2000 }, 'Pcm'];
 const CONFIRMED_SETTINGS = { dsdOutput: 'dop', dopConfirmedRouteIds: ['usbDac'] };

@@ -2,6 +2,7 @@ import path from 'node:path';
 import type { Track } from '@/database/library.types';
 import { createAudioFile, writeFileWithParents, type AudioFileOptions } from './audio-files';
 import { createTestApp, type TestApp } from './create-test-app';
+import { waitUntil } from './wait-until';
 
 type Song = AudioFileOptions & { title: string };
 
@@ -12,7 +13,6 @@ export const ALBUM_CONTEXT = { type: 'album', id: 'album', name: 'Harbour Lights
 const WAV_SAMPLE_RATE = 8000;
 const WAV_DATA_OFFSET = 44;
 const LEVEL_STEP = 1 / 64;
-const WAIT_TIMEOUT_MS = 20_000;
 
 /** Every sample of a WAV song has the value `trackNo × LEVEL_STEP`, so a sample identifies its song. */
 function createSongFile({ format = 'wav', ...options }: Song & { trackNo: number }) {
@@ -64,15 +64,6 @@ export function listQueueTitles(app: PlaybackApp) {
   return getPlayback(app).queue.items.map(
     ({ trackId }) => tracks.find(({ id }) => id === trackId)?.title,
   );
-}
-
-/** Works in Vitest and in Jest, which has no `expect.poll`. */
-export async function waitUntil(isSatisfied: () => unknown) {
-  const deadlineMs = Date.now() + WAIT_TIMEOUT_MS;
-  while (!(await isSatisfied())) {
-    if (Date.now() > deadlineMs) throw new Error(`Timeout while waiting for ${isSatisfied}`);
-    await new Promise((resolve) => setTimeout(resolve, 2));
-  }
 }
 
 /** Waits until the load has finished and the engine has run every command. */

@@ -1,8 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { createTestApp } from '../../../test/support/create-test-app';
-import { waitUntil } from '../../../test/support/playback-app';
 import { renderWithServices } from '../../../test/support/render-app';
 import { pressRole, pressText, waitForTextRemoval } from '../../../test/support/screen-actions';
+import { waitUntil } from '../../../test/support/wait-until';
 import { SoundSettingsRows } from './SoundSettingsRows';
 
 const getSettings = (app) => app.services.settings.store.getState();

@@ -10,14 +10,6 @@ export function concatBytes(...parts: BytePart[]): Buffer {
   );
 }
 
-export function encodeBigEndian(value: number, byteCount: number): Buffer {
-  return Buffer.from(value.toString(16).padStart(byteCount * 2, '0'), 'hex');
-}
-
-export function encodeLittleEndian(value: number, byteCount: number): Buffer {
-  return encodeBigEndian(value, byteCount).reverse();
-}
-
 /** Returns a most-significant-bit-first CRC with a zero initial value, as FLAC and Ogg use. */
 export function createCrcFunction(bitCount: number, polynomial: number) {
   const alignedPolynomial = polynomial << (32 - bitCount);

@@ -1,4 +1,5 @@
-import { concatBytes, createCrcFunction, encodeBigEndian } from './bytes';
+import { encodeBigEndian } from '../../../dev/encoders/integers';
+import { concatBytes, createCrcFunction } from './bytes';
 import { createFlacPictures, createVorbisComments, type TagOptions } from './tags';
 
 export const FLAC_BLOCK_SIZE = 4096;

@@ -1,4 +1,5 @@
-import { concatBytes, encodeBigEndian, encodeLittleEndian, type BytePart } from './bytes';
+import { encodeBigEndian, encodeLittleEndian } from '../../../dev/encoders/integers';
+import { concatBytes, type BytePart } from './bytes';
 import { createId3Tag, type TagOptions } from './tags';
 
 const DSD64_RATE = 2_822_400;

@@ -1,4 +1,5 @@
-import { concatBytes, encodeBigEndian } from './bytes';
+import { encodeBigEndian } from '../../../dev/encoders/integers';
+import { concatBytes } from './bytes';
 import { createBox, createMp4ItemList, type TagOptions } from './tags';
 
 const SAMPLE_RATE = 44_100;

@@ -1,4 +1,5 @@
-import { concatBytes, createCrcFunction, encodeLittleEndian } from './bytes';
+import { encodeLittleEndian } from '../../../dev/encoders/integers';
+import { concatBytes, createCrcFunction } from './bytes';
 import { createFlacAudioBlocks, createFlacBlocks } from './flac';
 import { createFlacPictures, createVorbisComments, type TagOptions } from './tags';
 

@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 import { crc32, deflateSync } from 'node:zlib';
-import { concatBytes, encodeBigEndian, type BytePart } from './bytes';
+import { encodeBigEndian } from '../../../dev/encoders/integers';
+import { concatBytes, type BytePart } from './bytes';
 
 function createChunk(type: string, ...parts: BytePart[]): Buffer {
   const body = concatBytes(type, ...parts);
