@@ -3,7 +3,7 @@ import type { AudioError } from '@/ports/media-probe';
 
 import type { HostEngine } from './host-engine';
 
-export class TrackError extends Error {
+class TrackError extends Error {
   constructor(
     readonly path: string,
     readonly audioError: AudioError,

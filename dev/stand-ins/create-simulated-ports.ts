@@ -8,8 +8,6 @@ import { createSimulatedHandsFreePorts } from './simulated-hands-free';
 import { createSimulatedMediaSession } from './simulated-media-session';
 import { createSimulatedNetwork } from './simulated-network';
 
-export type SimulatedPorts = ReturnType<typeof createSimulatedPorts>;
-
 interface SimulatedPortOptions {
   languageCodes: string[];
   audioOutput: Parameters<typeof createSimulatedAudioRoute>[0];

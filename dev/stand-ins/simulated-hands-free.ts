@@ -7,8 +7,6 @@ import type { SearchIndexBatch, SearchIndexEvent, SearchItem } from '@/ports/sys
 import type { VoiceReply, VoiceRequest } from '@/ports/voice-assistant';
 import { createSimulatedRequestChannel } from './simulated-request-channel';
 
-export type SimulatedHandsFreePorts = ReturnType<typeof createSimulatedHandsFreePorts>;
-
 function createSimulatedCarScreen() {
   const store = createStore<{ tabs: CarTab[] }>(() => ({ tabs: [] }));
   return {

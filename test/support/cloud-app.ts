@@ -4,8 +4,6 @@ import { createAudioFile, type AudioFileOptions } from './audio-files';
 import type { createTestApp } from './create-test-app';
 import { createLibraryApp, listFilePaths } from './library-app';
 
-export type CloudApp = Awaited<ReturnType<typeof createCloudApp>>;
-
 interface CloudAppOptions extends NonNullable<Parameters<typeof createTestApp>[0]> {
   /** Audio files by relative path. The cloud files start as cloud-only. */
   localFiles?: Record<string, AudioFileOptions>;

@@ -4,8 +4,6 @@ import { writeAudioFile, type AudioFileOptions } from './audio-files';
 import { createTemporaryDirectory } from './cleanup';
 import { createTestApp } from './create-test-app';
 
-export type LibraryApp = Awaited<ReturnType<typeof createLibraryApp>>;
-
 type AudioFiles = Record<string, AudioFileOptions>;
 
 export function writeAudioFiles(directory: string, files: AudioFiles): void {

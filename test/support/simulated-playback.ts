@@ -2,8 +2,6 @@ import type { PlaybackEffect, PlaybackEvent } from '@/services/playback/state-ma
 import { INITIAL_PLAYBACK_STATE } from '@/services/playback/state-machine/initial-state';
 import { transitionPlayback } from '@/services/playback/state-machine/transition-playback';
 
-export type SimulatedPlayback = ReturnType<typeof createSimulatedPlayback>;
-
 /**
  * The state machine over a model of the track loader and the engine. Their replies wait in two
  * queues until the test delivers them, so a test controls how they interleave with commands.

@@ -9,7 +9,7 @@ export interface GraphGeometry {
 }
 
 /** The space between each end of the dB axis and the edge of the graph. */
-export const GRAPH_INSET = 24;
+const GRAPH_INSET = 24;
 
 const AXIS_STEP_DB = 6;
 /** A curve may pass the end of the axis by this much, into the inset. */

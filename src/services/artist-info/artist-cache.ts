@@ -20,8 +20,6 @@ interface Dependencies {
   images: ArtistImages;
 }
 
-export type ArtistCache = ReturnType<typeof createArtistCache>;
-
 /** Keeps each artist's row, photo and downloaded covers consistent with one another. */
 export function createArtistCache({ database, library, images }: Dependencies) {
   const getEntry = (name: string) => selectArtistInfo(database.orm, foldText(name));

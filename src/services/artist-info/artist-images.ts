@@ -3,7 +3,7 @@ import type { Device } from '@/ports/device';
 import type { FileStorage } from '@/ports/file-storage';
 import type { ImageDownloader } from '@/ports/image-downloader';
 
-export const MAX_IMAGE_SIZE_BYTES = 5 * 1024 * 1024;
+const MAX_IMAGE_SIZE_BYTES = 5 * 1024 * 1024;
 
 const IMAGE_DIRECTORY_NAME = 'artist-images';
 

@@ -12,7 +12,7 @@ const PLACEHOLDER_NAMES = new Set(
 );
 
 /** Ignores case, accents, punctuation, "The" and "&" for "and". A name of punctuation alone keeps it. */
-export function normalizeName(name: string): string {
+function normalizeName(name: string): string {
   const foldedName = foldText(name);
   const words = foldedName.replace(/^the |, the$/, '').replace(/ & /g, ' and ');
   return words.replace(ASCII_PUNCTUATION, '') || foldedName;

@@ -24,8 +24,6 @@ interface Dependencies {
   settings: { store: Pick<StoreApi<{ storageMode: StorageKind | null }>, 'getState'> };
 }
 
-export type LibraryServices = ReturnType<typeof createLibraryServices>;
-
 export function createLibraryServices(dependencies: Dependencies) {
   const storageRoots = createStorageRoots(dependencies.fileStorage);
   const shared = {

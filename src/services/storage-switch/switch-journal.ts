@@ -18,8 +18,6 @@ const entrySchema = z.union([
   z.object({ target, phase: z.literal('copied'), report }),
 ]);
 
-export type JournalEntry = z.infer<typeof entrySchema>;
-
 export function createSwitchJournal(keyValueStorage: KeyValueStorage) {
   return createStoredValue(keyValueStorage, 'storageSwitch', entrySchema.nullable());
 }

@@ -2,7 +2,7 @@ import { encodeBigEndian } from '../../../dev/encoders/integers';
 import { concatBytes, createCrcFunction } from './bytes';
 import { createFlacPictures, createVorbisComments, type TagOptions } from './tags';
 
-export const FLAC_BLOCK_SIZE = 4096;
+const FLAC_BLOCK_SIZE = 4096;
 
 const computeCrc8 = createCrcFunction(8, 0x07);
 const computeCrc16 = createCrcFunction(16, 0x8005);

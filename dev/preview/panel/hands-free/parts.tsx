@@ -5,7 +5,7 @@ import { getFileUrl } from '../../protocol';
 
 export type GlyphName = keyof typeof Ionicons.glyphMap;
 
-export const PRIMARY_GRADIENT = `linear-gradient(135deg, ${gradients.primary.join(', ')})`;
+const PRIMARY_GRADIENT = `linear-gradient(135deg, ${gradients.primary.join(', ')})`;
 
 export const displayStyle: CSSProperties = {
   overflow: 'hidden',
