@@ -12,7 +12,7 @@ const ERROR_PROBABILITY = 80;
 const RESERVED_BIT_PROBABILITY = 1;
 const CODE_BIT_COUNT = 12;
 
-function toBits(value: number, bitCount: number): number[] {
+function convertToBits(value: number, bitCount: number): number[] {
   return Array.from({ length: bitCount }, (_, index) => (value >> (bitCount - 1 - index)) & 1);
 }
 
@@ -21,16 +21,16 @@ function createHeaderBits(channelCount: number): number[] {
     // Compressed, one segment for all channels, and one filter and table for all channels.
     ...[1, 1, 1, 1, 1, 1],
     // No channel starts with even probabilities.
-    ...toBits(0, channelCount),
+    ...convertToBits(0, channelCount),
     // The filter, then the probability table: length − 1, not entropy-coded, and the value.
-    ...[...toBits(0, 7), 0, ...toBits(FILTER_COEFFICIENT, 9)],
-    ...[...toBits(0, 6), 0, ...toBits(ERROR_PROBABILITY - 1, 7)],
+    ...[...convertToBits(0, 7), 0, ...convertToBits(FILTER_COEFFICIENT, 9)],
+    ...[...convertToBits(0, 6), 0, ...convertToBits(ERROR_PROBABILITY - 1, 7)],
     0,
   ];
 }
 
 function createArithmeticEncoder() {
-  const bits = toBits(0, CODE_BIT_COUNT);
+  const bits = convertToBits(0, CODE_BIT_COUNT);
   let range = 2 ** CODE_BIT_COUNT - 1;
 
   function addToCode(value: number): void {

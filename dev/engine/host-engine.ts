@@ -2,7 +2,12 @@ import type { AudioEngine, AudioEngineEvent } from '@/ports/audio-engine';
 import type { MediaProbe } from '@/ports/media-probe';
 
 import { createHostMediaProbe } from './host-media-probe';
-import { type ClockListener, createHostOutput, type HostOutput, toAudioChunk } from './host-output';
+import {
+  type ClockListener,
+  createHostOutput,
+  type HostOutput,
+  convertToAudioChunk,
+} from './host-output';
 import { type HostEngineOptions, loadAddon, type NativeEngine } from './native-addon';
 
 export type { AudioChunk, HostOutput } from './host-output';
@@ -25,7 +30,7 @@ export function createHostEngine(options: HostEngineOptions = {}): HostEngine {
   let liveEngine: NativeEngine | null = engine;
 
   function deliverMessages(): void {
-    for (const chunk of engine.takeChunks()) clockListener?.(toAudioChunk(chunk));
+    for (const chunk of engine.takeChunks()) clockListener?.(convertToAudioChunk(chunk));
     for (const event of engine.takeEvents()) {
       for (const listener of [...listeners]) listener(event);
     }

@@ -40,7 +40,7 @@ const CLOSED_FORMAT: OutputFormat = { sampleRate: 0, channelCount: 0, isDop: fal
 const PULL_FRAME_COUNT = 65_536;
 const MAX_CHANNEL_COUNT = 8;
 
-export function toAudioChunk({ format, buffer }: NativeChunk): AudioChunk<Float32Array> {
+export function convertToAudioChunk({ format, buffer }: NativeChunk): AudioChunk<Float32Array> {
   const samples = new Float32Array(buffer);
   return { format, frameCount: samples.length / format.channelCount, samples };
 }
@@ -100,7 +100,7 @@ export function createHostOutput({
     renderFrames(frameCount) {
       const chunk = engine.renderFrames(frameCount);
       return chunk
-        ? toAudioChunk(chunk)
+        ? convertToAudioChunk(chunk)
         : { format: CLOSED_FORMAT, frameCount: 0, samples: new Float32Array() };
     },
     startClock(listener) {

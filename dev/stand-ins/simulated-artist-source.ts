@@ -59,7 +59,7 @@ export function createSimulatedArtistSource(
     if (failure) throw new ArtistSourceError(failure, `Simulated failure=${failure}`, 60_000);
   }
 
-  function toArtistInfo({ bio, hasPhoto }: ArtistRecord, index: number): ArtistInfo {
+  function createArtistInfo({ bio, hasPhoto }: ArtistRecord, index: number): ArtistInfo {
     return {
       source,
       sourceId: String(index + 1),
@@ -81,7 +81,7 @@ export function createSimulatedArtistSource(
     async fetchArtist(name, selection) {
       receiveRequest(name);
       const namesakes = ARTIST_RECORDS.flatMap((record, index) =>
-        isSameName(record.name, name) ? toArtistInfo(record, index) : [],
+        isSameName(record.name, name) ? createArtistInfo(record, index) : [],
       );
       const sourceId = selectNamesake(
         namesakes.map((info) => info.sourceId),

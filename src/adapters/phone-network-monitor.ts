@@ -2,7 +2,7 @@ import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
 import type { NetworkMonitor, NetworkState } from '@/ports/network-monitor';
 
 /** `isConnected` is `null` while unknown; a request then decides. */
-function toNetworkState(state: NetInfoState): NetworkState {
+function convertNetInfoState(state: NetInfoState): NetworkState {
   return { isOnline: state.isConnected !== false };
 }
 
@@ -10,7 +10,8 @@ export function createPhoneNetworkMonitor(): NetworkMonitor {
   // By default NetInfo polls a third-party URL to test reachability.
   NetInfo.configure({ reachabilityShouldRun: () => false });
   return {
-    getNetworkState: async () => toNetworkState(await NetInfo.fetch()),
-    subscribe: (listener) => NetInfo.addEventListener((state) => listener(toNetworkState(state))),
+    getNetworkState: async () => convertNetInfoState(await NetInfo.fetch()),
+    subscribe: (listener) =>
+      NetInfo.addEventListener((state) => listener(convertNetInfoState(state))),
   };
 }

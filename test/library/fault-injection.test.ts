@@ -9,7 +9,7 @@ import {
   writeAudioFiles,
 } from '../support/library-app';
 
-const song = (title, durationMs) => ({ title, durationMs, picture: createPicture(title) });
+const describeSong = (title, durationMs) => ({ title, durationMs, picture: createPicture(title) });
 
 function copyDirectory(directory) {
   const copy = createTemporaryDirectory();
@@ -52,10 +52,10 @@ async function captureCrashStates(app, task) {
 
 async function createAppWithUserData() {
   const app = await createLibraryApp({
-    'A/moved.flac': song('Moved', 1000),
-    'B/retagged.mp3': song('Retagged', 2000),
-    'B/deleted.opus': song('Deleted', 3000),
-    'removed.flac': song('Removed', 4000),
+    'A/moved.flac': describeSong('Moved', 1000),
+    'B/retagged.mp3': describeSong('Retagged', 2000),
+    'B/deleted.opus': describeSong('Deleted', 3000),
+    'removed.flac': describeSong('Removed', 4000),
   });
   const trackIds = [(await app.getTrack('Retagged')).id, (await app.getTrack('Moved')).id];
   const playlist = await app.playlists.createPlaylist('Road', trackIds);
@@ -89,9 +89,9 @@ const EXPECTED_PLAYLIST = [
 test('a scan that is killed at any write loses nothing', async () => {
   const app = await createAppWithUserData();
   app.movePath('A', 'C');
-  app.rewriteFile('B/retagged.mp3', { ...song('Retagged', 2000), album: 'New album' });
+  app.rewriteFile('B/retagged.mp3', { ...describeSong('Retagged', 2000), album: 'New album' });
   app.deletePath('B/deleted.opus');
-  writeAudioFiles(app.musicDirectory, { 'D/added.m4a': song('Added', 5000) });
+  writeAudioFiles(app.musicDirectory, { 'D/added.m4a': describeSong('Added', 5000) });
 
   const crashDirectories = await captureCrashStates(app, app.scan.scanLibrary);
 
@@ -111,9 +111,9 @@ test('a scan that is killed at any write loses nothing', async () => {
 test('an import that is killed at any write loses nothing, and a repeat completes it', async () => {
   const app = await createAppWithUserData();
   const source = createSourceDirectory({
-    'New/first.flac': song('First', 5000),
+    'New/first.flac': describeSong('First', 5000),
     'New/second.mp3': { title: 'Second', durationMs: 6000 },
-    'New/removed.flac': song('Removed', 4000),
+    'New/removed.flac': describeSong('Removed', 4000),
   });
   writeFileWithParents(path.join(source, 'New/cover.png'), createPicture('cover'));
   const importSource = (targetApp) => targetApp.importDirectory(path.join(source, 'New'));

@@ -30,7 +30,7 @@ export function CloudSection({ app: { ports, services } }: PanelSectionProps) {
   const drive = useStore(services.cloud.store, (state) => state.drive);
   const [conditions, setConditions] = useState<DriveConditions | null>(null);
   const [note, setNote] = useState('To go offline, turn off Network under Phone.');
-  // The app changes the availability too, when the user chooses a folder.
+  // The app changes the availability too, when the user chooses a directory.
   useEffect(() => void cloudDrive.getConditions().then(setConditions), [cloudDrive, drive]);
   if (conditions === null) return null;
 

@@ -50,21 +50,21 @@ async function deleteOriginals(context: SceneContext): Promise<void> {
   await clickText(context, 'storageSwitch.confirmDeletion.confirm');
 }
 
-const firstRunScene = (name: string, conditions: Partial<DriveConditions>): Scene => ({
+const createFirstRunScene = (name: string, conditions: Partial<DriveConditions>): Scene => ({
   name: `first-run-${name}`,
   dataPreset: 'freshInstall',
   setUp: (context) => setConditions(context, conditions),
 });
 
-const storageScene = (name: string, setUp: NonNullable<Scene['setUp']>): Scene => ({
+const createStorageScene = (name: string, setUp: NonNullable<Scene['setUp']>): Scene => ({
   name,
   path: '/storage',
   setUp,
 });
 
 export const scenes: Scene[] = [
-  firstRunScene('signed-out', { availability: 'signedOut' }),
-  firstRunScene('android', { ...ANDROID, availability: 'notChosen' }),
+  createFirstRunScene('signed-out', { availability: 'signedOut' }),
+  createFirstRunScene('android', { ...ANDROID, availability: 'notChosen' }),
   {
     name: 'album',
     async setUp(context) {
@@ -126,48 +126,48 @@ export const scenes: Scene[] = [
       await waitForText(context, 'cloud.problem.revoked.title');
     },
   },
-  storageScene('storage', addAlbum),
-  storageScene('storage-android', (context) => setConditions(context, ANDROID)),
-  storageScene('switch-review', (context) => reviewSwitchToDevice(context, {})),
-  storageScene('switch-signed-out', (context) =>
+  createStorageScene('storage', addAlbum),
+  createStorageScene('storage-android', (context) => setConditions(context, ANDROID)),
+  createStorageScene('switch-review', (context) => reviewSwitchToDevice(context, {})),
+  createStorageScene('switch-signed-out', (context) =>
     reviewSwitchToDevice(context, { availability: 'signedOut' }),
   ),
-  storageScene('switch-no-space', async (context) => {
+  createStorageScene('switch-no-space', async (context) => {
     await context.runInApp(async ({ ports }) => {
       ports.fileStorage.getAvailableBytes = async () => 0;
     });
     await reviewSwitchToDevice(context, {});
   }),
-  storageScene('switch-copying', async (context) => {
+  createStorageScene('switch-copying', async (context) => {
     await reviewSwitchToDevice(context, { downloadMode: 'stalled' });
     await context.runInApp(({ ports }) => ports.cloudDrive.setConditions({ downloadMode: 'slow' }));
     await clickText(context, 'storageSwitch.review.confirm');
     const counts = { completed: 1, total: 4 };
     await findText(context, context.translate('storageSwitch.progress.copying', counts)).waitFor();
   }),
-  storageScene('switch-paused', async (context) => {
+  createStorageScene('switch-paused', async (context) => {
     await reviewSwitchToDevice(context, {});
     await context.runInApp(async ({ ports }) => ports.networkMonitor.setOnline(false));
     await clickText(context, 'storageSwitch.review.confirm');
     await waitForText(context, 'storageSwitch.interrupted.offline');
   }),
-  storageScene('switch-skipped', async (context) => {
+  createStorageScene('switch-skipped', async (context) => {
     await reviewSwitchToDevice(context, { downloadMode: 'failing' });
     await clickText(context, 'storageSwitch.review.confirm');
     await waitForText(context, 'storageSwitch.copied.noneTitle');
   }),
-  storageScene('switch-copied', copyToCloud),
-  storageScene('switch-confirm-deletion', async (context) => {
+  createStorageScene('switch-copied', copyToCloud),
+  createStorageScene('switch-confirm-deletion', async (context) => {
     await copyToCloud(context);
     await clickButton(context, context.translate('storageSwitch.copied.delete'));
     await waitForText(context, 'storageSwitch.confirmDeletion.confirm');
   }),
-  storageScene('switch-uploading', async (context) => {
+  createStorageScene('switch-uploading', async (context) => {
     await setConditions(context, { areUploadsPaused: true });
     await deleteOriginals(context);
     await waitForText(context, 'storageSwitch.uploading.title');
   }),
-  storageScene('switch-deleted', async (context) => {
+  createStorageScene('switch-deleted', async (context) => {
     await deleteOriginals(context);
     await waitForText(context, 'storageSwitch.deleted.message');
   }),

@@ -23,7 +23,7 @@ export interface ApiClient {
   ): Promise<Reply>;
 }
 
-function toArtistSourceError(error: unknown): ArtistSourceError {
+function convertRequestError(error: unknown): ArtistSourceError {
   if (isCancel(error)) return new ArtistSourceError('timeout', 'Request timed out');
   if (!isAxiosError(error)) return new ArtistSourceError('unavailable', `Invalid reply: ${error}`);
   if (!error.response) return new ArtistSourceError('network', error.message);
@@ -70,7 +70,7 @@ export function createApiClient({
         const response = await http.request({ ...request, signal: controller.signal });
         return replySchema.parse(response.data);
       } catch (cause) {
-        const error = toArtistSourceError(cause);
+        const error = convertRequestError(cause);
         if (error.failure === 'rateLimited') {
           blockedUntilMs = getCurrentTimeMs() + error.retryAfterMs;
         }

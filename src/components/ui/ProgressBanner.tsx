@@ -6,13 +6,13 @@ import { Card } from './Card';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
-const toPercent = (fraction: number) =>
+const convertToPercent = (fraction: number) =>
   Math.floor(clampToRange(fraction, { min: 0, max: 1 }) * 100);
 
 function ProgressBar({ fraction }: { fraction: number }) {
   return (
     <View style={styles.track}>
-      <View style={[styles.fill, { width: `${toPercent(fraction)}%` }]} />
+      <View style={[styles.fill, { width: `${convertToPercent(fraction)}%` }]} />
     </View>
   );
 }
@@ -37,7 +37,7 @@ export function ProgressBanner({ label, fraction, onCancel }: ProgressBannerProp
             <ActivityIndicator aria-hidden size="small" color={colors.cyan} />
           ) : (
             <Text variant="mono" color="textTertiary">
-              {translate('ui.percent', { count: toPercent(fraction) })}
+              {translate('ui.percent', { count: convertToPercent(fraction) })}
             </Text>
           )}
         </View>

@@ -40,7 +40,7 @@ describe('the first run', () => {
     expect(await screen.findByRole('radio', { name })).toBeDisabled();
   });
 
-  test('on Android, the cloud card asks for a folder', async () => {
+  test('on Android, the cloud card asks for a directory', async () => {
     await openFirstRun({ kind: 'chosenDirectory', availability: 'notChosen' });
     await pressText(/Choose a folder that your own sync app keeps up to date/);
 
@@ -151,7 +151,7 @@ describe('an unavailable drive', () => {
     expect(await screen.findByText('No music yet')).toBeOnTheScreen();
   });
 
-  test('a revoked folder is asked for again', async () => {
+  test('a revoked directory is asked for again', async () => {
     await openSongs({ kind: 'chosenDirectory', availability: 'revoked' });
     await pressText('Choose folder');
 

@@ -18,7 +18,7 @@ export interface ImportSources {
 }
 
 /** A provider's display name can hold separators, and the scan ignores a hidden name. */
-function toSafeName(name: string): string {
+function sanitizeName(name: string): string {
   const flatName = name.replace(/[/\\]/g, '_');
   return flatName === '' || isHiddenName(flatName) ? `_${flatName.slice(1)}` : flatName;
 }
@@ -45,7 +45,7 @@ export async function collectSources(
   async function addDirectory(directory: DirectoryEntry): Promise<void> {
     // The directory itself adds one level in the storage root.
     const listing = await walkDirectory(fileStorage, directory.path, MAX_DIRECTORY_DEPTH - 1);
-    const directoryName = toSafeName(directory.name);
+    const directoryName = sanitizeName(directory.name);
     await forEachInSlices(listing.files, (file) =>
       addFile({ ...file, relativePath: joinPath(directoryName, file.relativePath) }),
     );
@@ -61,7 +61,7 @@ export async function collectSources(
         skippedFiles.push({ name: entry.name, reason: 'copyFailed' }),
       );
     } else if (!isHiddenName(entry.name)) {
-      const name = toSafeName(entry.name);
+      const name = sanitizeName(entry.name);
       addFile({ ...entry, name, relativePath: name });
     }
   }

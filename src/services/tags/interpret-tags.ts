@@ -58,22 +58,22 @@ function parseYear(text: string): number | null {
 }
 
 /** Reads a leading decimal number, also with a decimal comma or a typographic minus sign. */
-function parseDecimal(text: string): number {
+function parseLeadingDecimal(text: string): number {
   return Number.parseFloat(text.replace(',', '.').replace('−', '-').replace(/\s/g, ''));
 }
 
 function parseGainDb(text: string): number | null {
-  const gainDb = parseDecimal(text);
+  const gainDb = parseLeadingDecimal(text);
   return Math.abs(gainDb) <= MAX_GAIN_DB ? gainDb : null;
 }
 
 function parseR128GainDb(text: string): number | null {
-  const gainDb = parseDecimal(text) / R128_STEPS_PER_DB + R128_OFFSET_DB;
+  const gainDb = parseLeadingDecimal(text) / R128_STEPS_PER_DB + R128_OFFSET_DB;
   return Math.abs(gainDb) <= MAX_GAIN_DB ? gainDb : null;
 }
 
 function parsePeak(text: string): number | null {
-  const peak = parseDecimal(text);
+  const peak = parseLeadingDecimal(text);
   return peak >= 0 && peak <= MAX_PEAK ? peak : null;
 }
 
