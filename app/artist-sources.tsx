@@ -1,1 +1,1 @@
-export { ArtistSourcesScreen as default } from '@/screens/ArtistSourcesScreen';
+export { ArtistSourcesScreen as default } from '@/screens/artist-sources/ArtistSourcesScreen';

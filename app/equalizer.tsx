@@ -1,1 +1,1 @@
-export { EqualizerScreen as default } from '@/screens/EqualizerScreen';
+export { EqualizerScreen as default } from '@/screens/equalizer/EqualizerScreen';

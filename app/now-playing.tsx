@@ -1,1 +1,1 @@
-export { NowPlayingScreen as default } from '@/screens/NowPlayingScreen';
+export { NowPlayingScreen as default } from '@/screens/player/NowPlayingScreen';

@@ -9,14 +9,14 @@ import {
   playSongs,
   renderAudio,
   requestSongs,
-} from '../../test/support/playback-app';
-import { renderApp, renderWithServices } from '../../test/support/render-app';
+} from '../../../test/support/playback-app';
+import { renderApp, renderWithServices } from '../../../test/support/render-app';
 import {
   pressRole,
   pressText,
   runAccessibilityAction,
   waitForTextRemoval,
-} from '../../test/support/screen-actions';
+} from '../../../test/support/screen-actions';
 import { NowPlayingScreen } from './NowPlayingScreen';
 
 const TITLES = ['Slack Water', 'Blue Hour'];

@@ -5,8 +5,8 @@ import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { EqualizerSettingsRow } from '@/components/equalizer/EqualizerSettingsRow';
 import type { SignalFormat } from '@/ports/audio-engine';
-import { createTestApp, type TestApp } from '../../test/support/create-test-app';
-import { renderWithServices } from '../../test/support/render-app';
+import { createTestApp, type TestApp } from '../../../test/support/create-test-app';
+import { renderWithServices } from '../../../test/support/render-app';
 import { EqualizerScreen } from './EqualizerScreen';
 
 const FILTER_TEXT = [

@@ -5,9 +5,13 @@ import {
   getTrackIds,
   listQueueTitles,
   playSongs,
-} from '../../test/support/playback-app';
-import { renderApp } from '../../test/support/render-app';
-import { pressText, runAccessibilityAction, waitForTexts } from '../../test/support/screen-actions';
+} from '../../../test/support/playback-app';
+import { renderApp } from '../../../test/support/render-app';
+import {
+  pressText,
+  runAccessibilityAction,
+  waitForTexts,
+} from '../../../test/support/screen-actions';
 
 const ROW_TEXT = /^(Song .|Now playing|Added by you|Next from .*)$/;
 
