@@ -1,6 +1,6 @@
 import type { Database } from '@/database/database';
 import type { TrackCollection } from '@/database/library.types';
-import { countTracks, listTrackTitles } from '@/database/queries/track-titles.queries';
+import { countListRows, listTitlesAtIndices } from '@/database/queries/list-titles.queries';
 import type { CarListLimits, CarPage } from '@/ports/car-screen';
 import type { MediaLoader } from '../hands-free/media-loader';
 import type { LibraryService } from '../library/library.types';
@@ -42,7 +42,7 @@ export function createBrowseTree(dependencies: BrowseTreeDependencies): BrowseTr
     const rowCount =
       'id' in collection
         ? (await library.getTrackSummary(collection)).rowCount
-        : await countTracks(database.orm, collection.type);
+        : await countListRows(database.orm, collection.type);
     const list: CarList = {
       id: formatCollectionId(collection),
       title,
@@ -59,23 +59,21 @@ export function createBrowseTree(dependencies: BrowseTreeDependencies): BrowseTr
     return {
       ...list,
       emptyState: createEmptyState(collection.type === 'all' ? 'noMusic' : 'noFavorites'),
-      loadTitles: (offset, limit) =>
-        listTrackTitles(database.orm, collection.type, { offset, limit }),
+      loadTitles: (indices) => listTitlesAtIndices(database.orm, collection.type, indices),
     };
   }
 
   async function loadPlaylistList(): Promise<CarList> {
     const allPlaylists = await playlists.listPlaylists();
-    const slicePlaylists = (offset: number, limit: number) =>
-      allPlaylists.slice(offset, offset + limit);
     return {
       id: 'playlists',
       title: translate('handsFree.playlists'),
       rowCount: allPlaylists.length,
       countKey: 'handsFree.car.playlistCount',
       emptyState: createEmptyState('noPlaylists'),
-      loadRows: async (offset, limit) => slicePlaylists(offset, limit).map(rows.createPlaylistRow),
-      loadTitles: async (offset, limit) => slicePlaylists(offset, limit).map(({ name }) => name),
+      loadRows: async (offset, limit) =>
+        allPlaylists.slice(offset, offset + limit).map(rows.createPlaylistRow),
+      loadTitles: async (indices) => indices.map((index) => allPlaylists[index]?.name ?? ''),
     };
   }
 
@@ -83,13 +81,12 @@ export function createBrowseTree(dependencies: BrowseTreeDependencies): BrowseTr
     return {
       id: 'artists',
       title: translate('handsFree.artists'),
-      rowCount: (await library.getArtistSummary()).rowCount,
+      rowCount: await countListRows(database.orm, 'artists'),
       countKey: 'handsFree.car.artistCount',
       emptyState: createEmptyState('noMusic'),
       loadRows: async (offset, limit) =>
         (await library.listArtists({ offset, limit })).map(rows.createArtistRow),
-      loadTitles: async (offset, limit) =>
-        (await library.listArtists({ offset, limit })).map(({ name }) => name),
+      loadTitles: (indices) => listTitlesAtIndices(database.orm, 'artists', indices),
     };
   }
 
@@ -97,13 +94,12 @@ export function createBrowseTree(dependencies: BrowseTreeDependencies): BrowseTr
     return {
       id: 'albums',
       title: translate('handsFree.albums'),
-      rowCount: (await library.getAlbumSummary()).rowCount,
+      rowCount: await countListRows(database.orm, 'albums'),
       countKey: 'common.albumCount',
       emptyState: createEmptyState('noMusic'),
       loadRows: async (offset, limit) =>
         (await library.listAlbums({ offset, limit })).map(rows.createAlbumRow),
-      loadTitles: async (offset, limit) =>
-        (await library.listAlbums({ offset, limit })).map(({ title }) => title),
+      loadTitles: (indices) => listTitlesAtIndices(database.orm, 'albums', indices),
     };
   }
 

@@ -1,4 +1,5 @@
 import type { Translator } from '@/i18n';
+import { splitIntoBatches } from '@/lib/batches';
 import type { CarListLimits, CarPage, CarRow } from '@/ports/car-screen';
 import { resolveRange, type RowRange } from './list-ranges';
 import { formatRangeId } from './node-ids';
@@ -17,7 +18,7 @@ export interface CarList {
   headerRow?: CarRow;
   loadRows(offset: number, limit: number): Promise<CarRow[]>;
   /** Only for a list in A–Z order, whose ranges are labelled by name instead of by position. */
-  loadTitles?(offset: number, limit: number): Promise<string[]>;
+  loadTitles?(indices: number[]): Promise<string[]>;
 }
 
 /** One header or back row, and two ranges. */
@@ -32,15 +33,8 @@ function shortenTitle(title: string): string {
 
 async function loadRangeTitles({ loadTitles }: CarList, ranges: RowRange[]): Promise<string[]> {
   if (!loadTitles) return ranges.map(({ start, end }) => `${start + 1} – ${end}`);
-  // One read returns both the last title of a range and the first title of the next.
-  const [firstTitles, ...boundaries] = await Promise.all([
-    loadTitles(ranges[0]?.start ?? 0, 1),
-    ...ranges.map(({ end }) => loadTitles(end - 1, 2)),
-  ]);
-  return ranges.map((_range, index) => {
-    const firstTitle = index === 0 ? firstTitles[0] : boundaries[index - 1]?.[1];
-    return `${shortenTitle(firstTitle ?? '')} – ${shortenTitle(boundaries[index]?.[0] ?? '')}`;
-  });
+  const titles = await loadTitles(ranges.flatMap(({ start, end }) => [start, end - 1]));
+  return splitIntoBatches(titles, 2).map((titlePair) => titlePair.map(shortenTitle).join(' – '));
 }
 
 /** Returns the rows at `requestedPath`, or their ranges if they exceed `maxRowCount`. */

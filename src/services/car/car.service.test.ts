@@ -74,6 +74,21 @@ test('labels the ranges of a long list with their first and last titles', async 
   ]);
 });
 
+test.each([
+  ['artists', 'Artist 1 – Artist 11'],
+  ['albums', 'Album 1 – Album 11'],
+])('labels the ranges of a long list of %s', async (nodeId, expectedTitle) => {
+  const songs = Array.from({ length: 13 }, (_, index) => ({
+    title: `Song ${index + 1}`,
+    artist: `Artist ${index + 1}`,
+    album: `Album ${index + 1}`,
+  }));
+
+  const page = await loadCarPage(await createAppWithSongs(songs), nodeId);
+
+  expect(listTitles(page)[0]).toBe(expectedTitle);
+});
+
 test('leads back from a range that replaced its list', async () => {
   const app = await createAppWithSongs(createSongs(25, 1));
 
