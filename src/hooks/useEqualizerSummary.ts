@@ -1,4 +1,5 @@
 import { useStore } from 'zustand';
+import { joinDetails } from '@/lib/join-details';
 import { formatParameter, formatPresetName } from '@/services/equalizer/format-equalizer';
 import { useServices } from './useServices';
 import { useTranslation } from './useTranslation';
@@ -11,9 +12,9 @@ export function useEqualizerSummary(): string | null {
 
   const { mode, bands, preampDb } = state.activeDraft.configuration;
   const countKey = mode === 'curve' ? 'equalizer.pointCount' : 'equalizer.bandCount';
-  return [
+  return joinDetails(
     formatPresetName(state, translator),
     translator.translate(countKey, { count: bands.length }),
     formatParameter('preampDb', preampDb, translator),
-  ].join(' · ');
+  );
 }

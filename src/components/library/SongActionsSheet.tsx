@@ -82,7 +82,8 @@ function SongActions({ track, onClose, removeAction, currentPage, ...handlers }:
       }
       title={track.title}
       subtitle={joinDetails(
-        [track.artist, track.album].map((name) => localizeName(name, translate)),
+        localizeName(track.artist, translate),
+        localizeName(track.album, translate),
       )}
       badge={formatFileBadge(track)}
       isHighResolution={formatResolutionBadge(track) !== null}
