@@ -103,6 +103,23 @@ test('two editions of a song that move together each keep their own user data', 
   expect(await app.library.listTracks({ type: 'favorites' })).toMatchObject([{ format: 'flac' }]);
 });
 
+test.each(['dsf', 'dff'])(
+  'of a DSF and a DFF edition that are retagged and moved, the .%s keeps its user data',
+  async (format) => {
+    const app = await createLibraryApp({ 'A/a.dsf': SONG, 'A/a.dff': SONG });
+    const { id } = (await app.listTracks()).find((track) => track.format === format);
+    await app.library.setFavorite(id, true);
+
+    app.deletePath('A');
+    for (const name of ['B/b.dsf', 'B/b.dff']) {
+      writeAudioFile(app.getPath(name), { ...SONG, year: 2000 });
+    }
+    await app.scan.scanLibrary();
+
+    expect(await app.library.listTracks({ type: 'favorites' })).toMatchObject([{ format }]);
+  },
+);
+
 test('announces the new id of a moved file, and no removal', async () => {
   const app = await createAppWithUserData();
   const events = [];

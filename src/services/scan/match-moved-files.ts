@@ -18,6 +18,7 @@ const COMPARED_COLUMNS = [
   'relativePath',
   'sizeBytes',
   'modifiedAt',
+  'format',
   'codec',
   'sampleRate',
   'title',
