@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { createUnscannedApp } from '../../../dev/benchmarks/hands-free/benchmark-app';
+import { createUnscannedApp } from '../../../dev/benchmarks/benchmark-app';
 import { insertSampleTracks } from '../../../dev/benchmarks/library/sample-collection';
 import { createTemporaryDirectory, registerCleanup } from '../../../test/support/cleanup';
 import { CARPLAY_LIMITS, loadCarPage } from '../../../test/support/hands-free-app';
