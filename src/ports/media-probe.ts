@@ -14,7 +14,7 @@ export type AudioErrorCode =
 
 export interface AudioError {
   code: AudioErrorCode;
-  /** Technical description for logs. The listener sees a translation of `code`. */
+  /** Technical description for logs. The user sees a translation of `code`. */
   message: string;
 }
 

@@ -1,7 +1,7 @@
 export interface MixModelInput {
   /** The task and the library summary. */
   instructions: string;
-  /** The listener's words. */
+  /** The user's words. */
   prompt: string;
 }
 

@@ -66,7 +66,7 @@ describe('playing a cloud-only song', () => {
     expect(getPlayback(app).currentTrack.title).toBe('Z');
   });
 
-  test('gives up when the network goes during the download', async () => {
+  test('aborts when the network is lost during the download', async () => {
     const app = await createAlbumApp('stalled');
     const preparation = app.cloud.prepareTrack(await app.getTrack('1'));
     await expect.poll(app.getProgress).not.toEqual({});

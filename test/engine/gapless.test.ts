@@ -136,8 +136,8 @@ describe('a next track that is already decoded', () => {
 
     audioEngine.setNextTrack(null);
 
-    const alone = await renderFiles([firstPath], { sampleRate });
-    expect(measureMaxError(await pullAll(), alone.samples)).toBe(0);
+    const firstTrackOutput = await renderFiles([firstPath], { sampleRate });
+    expect(measureMaxError(await pullAll(), firstTrackOutput.samples)).toBe(0);
   });
 
   test('still plays from its start after a seek in the current track', async () => {

@@ -129,7 +129,7 @@ describe('a fallback cover', () => {
     expect(await readTrackArtwork(app)).toEqual([BLUE]);
   });
 
-  test('yields to embedded artwork', async () => {
+  test('is overridden by embedded artwork', async () => {
     const { app, albumId } = await createAppWithFallback();
 
     app.rewriteFile('a.flac', { album: 'Album', picture: RED });

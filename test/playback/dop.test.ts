@@ -172,7 +172,7 @@ describe('the quiet test', () => {
     expect(getPlayback(app)).toMatchObject({ status: 'paused', positionMs: 4000 });
   });
 
-  test('gives way to a play command', async () => {
+  test('is cancelled by a play command', async () => {
     const app = await createAppWithDevice('usbDac', { dsdOutput: 'dop' });
     await playSongs(app, ['Pcm']);
     await startDopTest(app);

@@ -125,7 +125,7 @@ describe('the media session', () => {
     expect(getSessionTitles(app)).toHaveLength(41);
   });
 
-  test('learns of a seek at once', async () => {
+  test('receives the position of a seek immediately', async () => {
     const app = await createPlayingApp();
 
     app.services.playback.seekTo(7000);

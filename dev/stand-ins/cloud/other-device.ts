@@ -29,7 +29,7 @@ function createSong(sampleIndex: number, tags: AudioFileOptions): Buffer {
   ]);
 }
 
-/** The listener's second device, which the preview's panel and the screenshot scenes operate. */
+/** The user's second device, which the preview's panel and the screenshot scenes operate. */
 export function createOtherDevice(cloudDrive: SimulatedCloudDrive) {
   let albumCount = 0;
   const createTags = (album: string, title: string, trackNo: number) => ({

@@ -10,7 +10,7 @@ export interface DriveProblem {
   action: { label: string; onPress: () => void };
 }
 
-/** Describes why the cloud songs are hidden. It is `null` for a listener who never used the drive. */
+/** Describes why the cloud songs are hidden. It is `null` for a user who never used the drive. */
 export function useDriveProblem(): DriveProblem | null {
   const { cloud, scan } = useServices();
   const { translate } = useTranslation();

@@ -89,7 +89,7 @@ test('songs that could not be copied are listed, and can be retried', async () =
   expect(await screen.findByText('3 songs copied')).toBeOnTheScreen();
 });
 
-test('signed out, the listener can still switch to this device', async () => {
+test('signed out, the user can still switch to this device', async () => {
   await openStorage(CLOUD_ALBUM, { availability: 'signedOut' });
   await pressText('This device only');
   await pressText('Switch without copying');

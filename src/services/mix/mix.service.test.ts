@@ -39,7 +39,7 @@ test('takes at most 50 songs', async () => {
   expect((await createMix(app)).tracks).toHaveLength(50);
 });
 
-test('gives what it can from two artists, with 3 songs of each', async () => {
+test('takes 3 songs of each artist when the library has only two', async () => {
   const { tracks } = await createMix(await createAppWithSongs(createSongs(10, 2)));
 
   expect([tracks.length, getMaxCountPerArtist(tracks)]).toEqual([6, 3]);

@@ -47,7 +47,7 @@ export interface PassOrigin {
 export interface PlaybackState {
   /** `idle` means an empty queue. */
   status: PlaybackStatus;
-  /** The listener's intent. It stays true while loading and while waiting to skip a failed track. */
+  /** The user's intent. It stays true while loading and while waiting to skip a failed track. */
   shouldPlay: boolean;
   context: PlaybackContext | null;
   queue: Queue;

@@ -44,7 +44,7 @@ export type PlaybackEvent =
   // The track loader. `loadId` identifies the current load or the preload.
   | { type: 'trackRead'; loadId: number; track: Track }
   | { type: 'trackPrepared'; loadId: number; preparedTrack: PreparedTrack }
-  /** The file needs a download, which waits until the listener presses play. */
+  /** The file needs a download, which waits until the user presses play. */
   | { type: 'trackDeferred'; loadId: number }
   | { type: 'trackUnavailable'; loadId: number; reason: 'offline' | 'notInLibrary' }
   | { type: 'dsdOutputDecided'; loadId: number; dsdDecision: DsdDecision | null }

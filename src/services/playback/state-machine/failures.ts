@@ -38,7 +38,7 @@ export function handleFailed(transition: Transition, event: EventOfType<'failed'
   const track = getTrackOfCurrentItem(state);
   effects.push({ type: 'reportFailure', itemId: item.id, track, errorCode });
 
-  // A broken output would fail every track, and skipping would lose the listener's position.
+  // A broken output would fail every track, and skipping would lose the user's position.
   state.shouldPlay =
     errorCode !== 'outputFailed' &&
     state.repeat !== 'one' &&

@@ -128,7 +128,7 @@ describe('an interruption', () => {
     expect(playback.engine.isPlaying).toBe(true);
   });
 
-  test('does not resume after the listener pressed pause during it', () => {
+  test('does not resume after the user pressed pause during it', () => {
     const playback = createPlayingMachine();
     playback.dispatchEvent({ type: 'interruptionBegan' });
     playback.dispatchEvent({ type: 'pause' });
@@ -153,7 +153,7 @@ describe('a play is counted', () => {
     expect(listCountedTrackIds(playback)).toEqual(['a']);
   });
 
-  test('once, also when the listener seeks back', () => {
+  test('once, also when the user seeks back', () => {
     const playback = createPlayingMachine();
     playFor(playback, 6000);
 
