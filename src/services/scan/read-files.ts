@@ -10,8 +10,11 @@ import { readTrackMetadata } from '../tags/read-track-metadata';
 import { createTrackRows, type FileContent, type TrackRows } from './create-track-rows';
 import { getCoverSignature, type AudioFile } from './list-roots';
 
-/** Keeps the engine's worker threads busy while JavaScript parses tags. */
-const READ_CONCURRENCY = 6;
+/**
+ * Keeps the engine's worker threads busy while JavaScript parses tags. It spans about two albums,
+ * because the engine is the slower side for Ogg with a large cover, and JavaScript for the rest.
+ */
+const READ_CONCURRENCY = 24;
 
 const UNREAD_CONTENT: FileContent = {
   tags: interpretTags([]),
