@@ -11,6 +11,7 @@ function RootScreenLayout({ routeName, children }: { routeName: string; children
   return (
     <OverlayHost
       isFocused={isFocused}
+      hasToastsAtTop={routeName === 'now-playing'}
       toastBottomOffset={routeName === '(library)' ? bottomBarsHeight : undefined}
     >
       {children}

@@ -58,8 +58,12 @@ const createFirstRunScene = (name: string, conditions: Partial<DriveConditions>)
 
 const createStorageScene = (name: string, setUp: NonNullable<Scene['setUp']>): Scene => ({
   name,
-  path: '/storage',
-  setUp,
+  path: '/settings',
+  async setUp(context) {
+    await clickText(context, 'settings.storage.label');
+    await waitForText(context, 'cloud.page.location');
+    await setUp(context);
+  },
 });
 
 export const scenes: Scene[] = [

@@ -15,6 +15,13 @@ describe('artist page', () => {
     expect(openUrl).toHaveBeenCalledWith('https://www.discogs.com');
   });
 
+  test('says so when a link cannot be opened', async () => {
+    jest.spyOn(Linking, 'openURL').mockRejectedValue(new Error('No browser'));
+    openArtistPage(await createArtistApp());
+    fireEvent.press(await screen.findByRole('link', { name: 'Data provided by Discogs.' }));
+    expect(await screen.findByText('Couldn’t open https://www.discogs.com')).toBeOnTheScreen();
+  });
+
   test('expands a long biography', async () => {
     openArtistPage(await createArtistApp());
     fireEvent.press(await screen.findByText('More'));

@@ -1,17 +1,26 @@
 import { StyleSheet, View } from 'react-native';
-import { Button, Card, Icon, Text } from '@/components/ui';
+import { Button, Card, Icon, REDUCED_MAX_FONT_SCALE, Text } from '@/components/ui';
 import { radii, spacing } from '@/theme';
 import type { DriveProblem } from './useDriveProblem';
 
+/** It does not scroll with the list below it, so its text grows less. */
 export function DriveProblemCard({ title, message, action }: DriveProblem) {
   return (
     <Card style={styles.card}>
       <Icon name="cloud-offline-outline" color="warning" />
       <View style={styles.text}>
-        <Text variant="captionStrong" aria-live="polite">
+        <Text
+          variant="captionStrong"
+          aria-live="polite"
+          maxFontSizeMultiplier={REDUCED_MAX_FONT_SCALE}
+        >
           {title}
         </Text>
-        <Text variant="caption" color="textSecondary">
+        <Text
+          variant="caption"
+          color="textSecondary"
+          maxFontSizeMultiplier={REDUCED_MAX_FONT_SCALE}
+        >
           {message}
         </Text>
         <Button variant="plain" size="small" style={styles.action} {...action} />

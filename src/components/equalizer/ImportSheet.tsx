@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { BottomSheet, Button, Text, TextField } from '@/components/ui';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useIsCompactHeight } from '@/hooks/useIsCompactHeight';
 import { useTranslation } from '@/hooks/useTranslation';
 import { MAX_PLAYLIST_NAME_LENGTH } from '@/services/playlists/playlist-name';
 import { colors, radii, spacing, typography } from '@/theme';
@@ -32,6 +33,7 @@ interface ImportSheetProps {
 
 export function ImportSheet({ isVisible, onImported, onClose }: ImportSheetProps) {
   const { translate } = useTranslation();
+  const isCompact = useIsCompactHeight();
   const form = useImportForm(() => {
     onClose();
     onImported();
@@ -84,7 +86,7 @@ export function ImportSheet({ isVisible, onImported, onClose }: ImportSheetProps
           placeholder={EXAMPLE_TEXT}
           value={form.text}
           onChangeText={form.changeText}
-          style={styles.text}
+          style={[styles.text, isCompact && styles.compactText]}
         />
         <TextField
           enterKeyHint="done"
@@ -104,6 +106,7 @@ const styles = StyleSheet.create({
   sources: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
   source: { flexGrow: 1 },
   text: { ...typography.mono, maxHeight: 128 },
+  compactText: { minHeight: 60, maxHeight: 60 },
   error: {
     gap: 2,
     padding: spacing.md,

@@ -36,7 +36,7 @@ export function LevelBars({ isAnimating }: { isAnimating: boolean }) {
   const { translate } = useTranslation();
   const isMotionReduced = useReducedMotion();
   return (
-    <View role="img" aria-label={translate('player.nowPlaying')} style={styles.bars}>
+    <View role="img" aria-label={translate('ui.currentSong')} style={styles.bars}>
       {BARS.map((bar, index) => (
         <LevelBar key={index} {...bar} isAnimating={isAnimating && !isMotionReduced} />
       ))}

@@ -10,6 +10,8 @@ interface OverlayHostProps {
   isFocused?: boolean;
   /** The height of the controls at the bottom of the screen that a toast must not cover. */
   toastBottomOffset?: number | undefined;
+  /** For a screen whose main controls fill the bottom. */
+  hasToastsAtTop?: boolean;
   children: ReactNode;
 }
 
@@ -17,7 +19,12 @@ interface OverlayHostProps {
  * Draws sheets and toasts over one root screen. Each root screen has its own host, because iOS
  * presents a modal screen above every sibling view and cannot stack sibling native modals.
  */
-export function OverlayHost({ isFocused = true, toastBottomOffset, children }: OverlayHostProps) {
+export function OverlayHost({
+  isFocused = true,
+  toastBottomOffset,
+  hasToastsAtTop = false,
+  children,
+}: OverlayHostProps) {
   const [sheetStore] = useState(createSheetStore);
   const { entries, removeSheet } = useStore(sheetStore);
   const topEntry = entries.filter((entry) => entry.isOpen).at(-1);
@@ -35,7 +42,12 @@ export function OverlayHost({ isFocused = true, toastBottomOffset, children }: O
           onExited={removeSheet}
         />
       ))}
-      {isFocused && <ToastHost isAtTop={topEntry !== undefined} bottomOffset={toastBottomOffset} />}
+      {isFocused && (
+        <ToastHost
+          isAtTop={hasToastsAtTop || topEntry !== undefined}
+          bottomOffset={toastBottomOffset}
+        />
+      )}
     </SheetStoreContext>
   );
 }

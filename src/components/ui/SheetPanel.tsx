@@ -1,10 +1,11 @@
-import { useCallback, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useBackButton } from '@/hooks/useBackButton';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useTranslation } from '@/hooks/useTranslation';
 import { colors, radii, spacing } from '@/theme';
 import type { SheetContent, SheetEntry } from './sheet-store';
@@ -14,7 +15,6 @@ import { useSheetMotion } from './useSheetMotion';
 function SheetHeader({ header, title, subtitle, accessory }: SheetContent) {
   return (
     <View style={styles.header}>
-      <View style={styles.handle} />
       {header}
       {title !== undefined && (
         <View style={styles.titleBlock}>
@@ -43,6 +43,7 @@ export function SheetPanel({ entry, isActive, onExited }: SheetPanelProps) {
   const { onClose, footer, isScrollable = true, children } = content;
   const { translate } = useTranslation();
   const insets = useSafeAreaInsets();
+  const scrollView = useRef<ScrollView>(null);
   const [viewportHeight, setViewportHeight] = useState(0);
   const [contentHeight, setContentHeight] = useState(0);
   const isOverflowing = contentHeight > viewportHeight + 1;
@@ -52,8 +53,17 @@ export function SheetPanel({ entry, isActive, onExited }: SheetPanelProps) {
     onExited: useCallback(() => onExited(key), [key, onExited]),
   });
 
+  // With large text, a pinned header and footer would leave no room for the body.
+  const isFramePinned = !useIsLargeText() || !isScrollable;
+  const headerView = <SheetHeader {...content} />;
+  const footerView = footer !== undefined && <View style={styles.footer}>{footer}</View>;
+
   useBackButton(isActive, onClose);
   useAnnouncement(isActive ? content.title : null);
+  // A new title is the next step of a sequence, which is read from its top.
+  useEffect(() => {
+    scrollView.current?.scrollTo({ y: 0, animated: false });
+  }, [content.title]);
 
   return (
     <View
@@ -88,11 +98,13 @@ export function SheetPanel({ entry, isActive, onExited }: SheetPanelProps) {
         >
           <GestureDetector gesture={createDragGesture()}>
             <View collapsable={false}>
-              <SheetHeader {...content} />
+              <View style={styles.handle} />
+              {isFramePinned && headerView}
             </View>
           </GestureDetector>
           {isScrollable ? (
             <ScrollView
+              ref={scrollView}
               keyboardShouldPersistTaps="handled"
               scrollEnabled={isOverflowing}
               onLayout={(event) => setViewportHeight(event.nativeEvent.layout.height)}
@@ -100,15 +112,17 @@ export function SheetPanel({ entry, isActive, onExited }: SheetPanelProps) {
               style={styles.scrollView}
             >
               <GestureDetector gesture={createDragGesture().enabled(!isOverflowing)}>
-                <View collapsable={false} style={styles.body}>
-                  {children}
+                <View collapsable={false}>
+                  {!isFramePinned && headerView}
+                  <View style={styles.body}>{children}</View>
+                  {!isFramePinned && footerView}
                 </View>
               </GestureDetector>
             </ScrollView>
           ) : (
             <View style={styles.expanded}>{children}</View>
           )}
-          {footer !== undefined && <View style={styles.footer}>{footer}</View>}
+          {isFramePinned && footerView}
         </Animated.View>
       </KeyboardAvoidingView>
     </View>

@@ -57,7 +57,7 @@ function ToastCard({ toast }: { toast: Toast }) {
 }
 
 interface ToastHostProps {
-  /** Moves the toast under the status bar, clear of an open sheet. */
+  /** Moves the toast under the status bar, clear of an open sheet or of the player's controls. */
   isAtTop: boolean;
   bottomOffset: number | undefined;
 }

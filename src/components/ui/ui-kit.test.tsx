@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { useState } from 'react';
-import { BackHandler, Platform } from 'react-native';
+import { AccessibilityInfo, BackHandler, Platform } from 'react-native';
 import { createTestApp } from '../../../test/support/create-test-app';
 import { renderWithServices } from '../../../test/support/render-app';
 import {
@@ -76,6 +76,14 @@ describe('NamePromptSheet', () => {
 
     expect(await screen.findByText(/couldn’t be saved/)).toBeOnTheScreen();
     expect(onClose).not.toHaveBeenCalled();
+  });
+
+  test('has the screen reader speak its error', async () => {
+    await typeName({ onSubmit: async () => 'Too long' });
+    await pressText('Save');
+    await screen.findByText('Too long');
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Too long');
   });
 
   test('asks before a dismissal discards the text', async () => {

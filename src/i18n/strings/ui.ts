@@ -3,6 +3,7 @@ import { defineStrings } from '../define-strings';
 export const ui = defineStrings({
   en: {
     clearSearch: 'Clear search',
+    currentSong: 'Current song',
     dismissSheet: 'Dismiss',
     linkFailed: 'Couldn’t open %{url}',
     loading: 'Loading',
@@ -38,6 +39,7 @@ export const ui = defineStrings({
   },
   fr: {
     clearSearch: 'Effacer la recherche',
+    currentSong: 'Morceau en cours',
     dismissSheet: 'Fermer le panneau',
     linkFailed: 'Impossible d’ouvrir %{url}',
     loading: 'Chargement',

@@ -12,6 +12,7 @@ import {
 } from '@/components/ui';
 import type { Track } from '@/database/library.types';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useSaveAction } from '@/hooks/useSaveAction';
 import { useServices } from '@/hooks/useServices';
 import { useTranslation } from '@/hooks/useTranslation';
@@ -23,6 +24,7 @@ function RemovedSongList({ tracks, paddingBottom }: { tracks: Track[]; paddingBo
   const { library, toasts } = useServices();
   const { translate } = useTranslation();
   const runSave = useSaveAction();
+  const isLargeText = useIsLargeText();
 
   const restoreTracks = (restoredTracks: Track[]) =>
     runSave(async () => {
@@ -51,8 +53,8 @@ function RemovedSongList({ tracks, paddingBottom }: { tracks: Track[]; paddingBo
         </View>
       }
       renderItem={({ item: track }) => (
-        <View style={styles.row}>
-          <View style={styles.summary}>
+        <View style={isLargeText ? styles.stackedRow : styles.row}>
+          <View style={!isLargeText && styles.summary}>
             <TrackSummary track={track} hasDuration={false} />
           </View>
           <Button
@@ -110,5 +112,6 @@ const styles = StyleSheet.create({
   state: { flexGrow: 1 },
   introduction: { gap: spacing.lg, paddingTop: spacing.sm, paddingBottom: spacing.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  stackedRow: { paddingBottom: spacing.md },
   summary: { flex: 1 },
 });
