@@ -1,4 +1,4 @@
-import { and, count, eq, getTableColumns, gte, max, sql, type SQL } from 'drizzle-orm';
+import { and, count, eq, getTableColumns, gte, lt, max, sql, type SQL } from 'drizzle-orm';
 import type { Orm } from '../database';
 import type { ListOptions, Playlist, PlaylistEntry, PlaylistItem } from '../library.types';
 import { playlistEntries, playlists } from '../schema/playlists';
@@ -117,14 +117,38 @@ export function appendEntries(orm: Orm, entries: PlaylistEntry[]): Promise<void>
   return upsertRows(orm, playlistEntries, entries);
 }
 
-/** Inserts `entry` before any entry that has its position. */
-export async function insertEntry(orm: Orm, entry: PlaylistEntry): Promise<void> {
-  const { playlistId, position } = playlistEntries;
+async function shiftEntries(
+  orm: Orm,
+  playlistId: string,
+  range: SQL | undefined,
+  step: 1 | -1,
+): Promise<void> {
   await orm
     .update(playlistEntries)
-    .set({ position: sql`${position} + 1` })
-    .where(and(eq(playlistId, entry.playlistId), gte(position, entry.position)));
+    .set({ position: sql`${playlistEntries.position} + ${step}` })
+    .where(and(eq(playlistEntries.playlistId, playlistId), range));
+}
+
+/** Inserts `entry` before any entry that has its position. */
+export async function insertEntry(orm: Orm, entry: PlaylistEntry): Promise<void> {
+  await shiftEntries(orm, entry.playlistId, gte(playlistEntries.position, entry.position), 1);
   await orm.insert(playlistEntries).values(entry);
+}
+
+/** Inserts a deleted `entry` before `nextPosition`, and shifts only the entries that it passes. */
+export async function reinsertEntry(
+  orm: Orm,
+  entry: PlaylistEntry,
+  nextPosition: number,
+): Promise<void> {
+  const movesDown = nextPosition > entry.position;
+  const passedRange = and(
+    gte(playlistEntries.position, Math.min(entry.position, nextPosition)),
+    lt(playlistEntries.position, Math.max(entry.position, nextPosition)),
+  );
+  await shiftEntries(orm, entry.playlistId, passedRange, movesDown ? -1 : 1);
+  const position = movesDown ? nextPosition - 1 : nextPosition;
+  await orm.insert(playlistEntries).values({ ...entry, position });
 }
 
 export async function deleteEntry(orm: Orm, entryId: string): Promise<PlaylistEntry | null> {

@@ -87,10 +87,10 @@ export function createPlaylistsService({ database, device }: Dependencies): Play
       runTransaction(async (orm) => {
         const entry = await queries.deleteEntry(orm, entryId);
         if (entry === null) return;
-        const position =
+        const nextPosition =
           (await queries.getPositionAtIndex(orm, entry.playlistId, toIndex)) ??
           (await queries.getEndPosition(orm, entry.playlistId));
-        await queries.insertEntry(orm, { ...entry, position });
+        await queries.reinsertEntry(orm, entry, nextPosition);
         await markUpdated(orm, entry.playlistId);
       }),
 
