@@ -46,7 +46,6 @@ async function saveStableFrame(page: Page, outputPath: string): Promise<void> {
     });
     return document.fonts.status === 'loaded' && !isLoading;
   });
-  await page.mouse.move(0, 0);
   let previousFrame: Buffer | null = null;
   for (let attemptIndex = 0; attemptIndex < STABLE_FRAME_ATTEMPT_COUNT; attemptIndex++) {
     await page.waitForTimeout(STABLE_FRAME_INTERVAL_MS);
@@ -83,6 +82,7 @@ export async function captureScene(
     );
     const translator = createTranslator(language);
     await scene.setUp?.({ ...driver, ...translator, page, dataDirectory, musicDirectory });
+    await page.mouse.move(0, 0);
     for (const { viewport, outputPath } of captures) {
       await page.setViewportSize(viewport);
       await saveStableFrame(page, outputPath);

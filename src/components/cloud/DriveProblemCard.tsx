@@ -1,10 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 import { Button, Card, Icon, REDUCED_MAX_FONT_SCALE, Text } from '@/components/ui';
+import { useIsCompactHeight } from '@/hooks/useIsCompactHeight';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { radii, spacing } from '@/theme';
 import type { DriveProblem } from './useDriveProblem';
 
 /** It does not scroll with the list below it, so its text grows less. */
 export function DriveProblemCard({ title, message, action }: DriveProblem) {
+  const isLargeText = useIsLargeText();
+  const hasRoomForMessage = !useIsCompactHeight() || !isLargeText;
   return (
     <Card style={styles.card}>
       <Icon name="cloud-offline-outline" color="warning" />
@@ -16,13 +20,15 @@ export function DriveProblemCard({ title, message, action }: DriveProblem) {
         >
           {title}
         </Text>
-        <Text
-          variant="caption"
-          color="textSecondary"
-          maxFontSizeMultiplier={REDUCED_MAX_FONT_SCALE}
-        >
-          {message}
-        </Text>
+        {hasRoomForMessage && (
+          <Text
+            variant="caption"
+            color="textSecondary"
+            maxFontSizeMultiplier={REDUCED_MAX_FONT_SCALE}
+          >
+            {message}
+          </Text>
+        )}
         <Button variant="plain" size="small" style={styles.action} {...action} />
       </View>
     </Card>
