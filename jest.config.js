@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 // Packages that ship untranspiled JSX or ES modules.
 const transformedPackages = [
   'react-native',
@@ -41,6 +43,7 @@ const createProject = (platform) => ({
 
 module.exports = {
   projects: [createProject('ios'), createProject('android')],
+  maxWorkers: Math.min(4, availableParallelism()),
   testTimeout: 120_000,
   // Each test file loads all of React Native, which Jest never fully releases.
   workerIdleMemoryLimit: '1500MB',
