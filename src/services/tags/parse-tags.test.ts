@@ -1,4 +1,6 @@
 import { createAudioFile, createPicture } from '../../../test/support/audio-files';
+import { concatBytes } from '../../../test/support/audio-files/bytes';
+import { interpretTags } from './interpret-tags';
 import { parseTags } from './parse-tags';
 
 async function parseBytes(bytes) {
@@ -42,4 +44,41 @@ test.each(['wav', 'dsf', 'dff'])('reads only the ends of a large %s file', async
 
   expect(tagSets).toEqual([[{ key: 'TIT2', value: 'Title' }]]);
   expect(readLengths.reduce((sum, length) => sum + length)).toBeLessThan(200_000);
+});
+
+describe('RVA2', () => {
+  // Master volume: -6.5 dB with a 16-bit peak of 0.5, and +2 dB without a peak.
+  const trackFrame = concatBytes('track\0', [1, 0xf3, 0x00, 16, 0x40, 0x00]);
+  const albumFrame = concatBytes('album\0', [1, 0x04, 0x00, 16, 0, 0]);
+
+  async function readTags(options) {
+    return interpretTags((await parseBytes(createAudioFile('mp3', options))).tagSets);
+  }
+
+  test('supplies the track and album ReplayGain', async () => {
+    expect(await readTags({ rva2Frames: [trackFrame, albumFrame] })).toMatchObject({
+      rgTrackGainDb: -6.5,
+      rgTrackPeak: 0.5,
+      rgAlbumGainDb: 2,
+      rgAlbumPeak: null,
+    });
+  });
+
+  test('has a lower priority than a ReplayGain text frame', async () => {
+    const customTags = { REPLAYGAIN_TRACK_GAIN: '-3 dB' };
+
+    expect((await readTags({ rva2Frames: [trackFrame], customTags })).rgTrackGainDb).toBe(-3);
+  });
+
+  test('uses only the master volume channel', async () => {
+    const frame = concatBytes('track\0', [2, 0x10, 0x00, 8, 0x7f], [1, 0xfe, 0x00, 0]);
+
+    expect((await readTags({ rva2Frames: [frame] })).rgTrackGainDb).toBe(-1);
+  });
+
+  test('is ignored if truncated', async () => {
+    const tags = await readTags({ title: 'Title', rva2Frames: [trackFrame.subarray(0, -1)] });
+
+    expect(tags).toMatchObject({ title: 'Title', rgTrackGainDb: null });
+  });
 });

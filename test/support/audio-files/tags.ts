@@ -16,6 +16,8 @@ export interface TagOptions {
   picture?: Uint8Array;
   /** A PNG that is stored before the front cover. */
   backPicture?: Uint8Array;
+  /** The bodies of ID3 RVA2 frames. */
+  rva2Frames?: Buffer[];
   /** Default: 4. */
   id3Version?: 3 | 4;
 }
@@ -103,6 +105,7 @@ export function createId3Tag(options: TagOptions): Buffer {
     ...listCustomTags(options).map(([key, values]) =>
       createFrame('TXXX', encodeTexts([key, ...values])),
     ),
+    ...(options.rva2Frames ?? []).map((frameBody) => createFrame('RVA2', frameBody)),
     Buffer.alloc(1024),
   );
   return concatBytes('ID3', [id3Version, 0, 0], encodeSyncSafe(body.length), body);
