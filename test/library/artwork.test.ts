@@ -77,6 +77,18 @@ test.each(['cover.png', 'Folder.JPG', 'COVER.jpg'])('uses a %s beside the file',
   expect(await readTrackArtwork(app)).toEqual([RED, BLUE, null]);
 });
 
+test.each([
+  ['empty', Buffer.alloc(0)],
+  ['not a picture', Buffer.from('<html>404 Not Found</html>')],
+])('uses folder.jpg if cover.jpg is %s', async (_description, bytes) => {
+  const app = await createLibraryApp({ 'A/a.flac': {} });
+  await addCoverFile(app, 'A/cover.jpg', bytes);
+
+  await addCoverFile(app, 'A/folder.jpg', RED);
+
+  expect(await readTrackArtwork(app)).toEqual([RED]);
+});
+
 test('picks up a new cover file without parsing the audio again', async () => {
   const app = await createLibraryApp({ 'A/a.flac': {} });
 

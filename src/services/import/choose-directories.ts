@@ -55,7 +55,7 @@ export async function chooseDirectories(
   return sources.map((source) => {
     const name = newNames.get(getTopDirectory(source));
     if (name === undefined) return source;
-    const coverFile = source.coverFile && replaceTopDirectory(source.coverFile, name);
-    return { ...replaceTopDirectory(source, name), coverFile };
+    const coverFiles = source.coverFiles.map((cover) => replaceTopDirectory(cover, name));
+    return { ...replaceTopDirectory(source, name), coverFiles };
   });
 }

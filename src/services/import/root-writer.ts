@@ -6,7 +6,7 @@ import type { FileStorage } from '@/ports/file-storage';
 import type { RootFile } from '../library/storage-roots';
 import type { AudioFile } from '../scan/list-roots';
 
-/** Copies `source` and its cover into a storage root, and returns the copy. It never overwrites. */
+/** Copies `source` and its covers into a storage root, and returns the copy. It never overwrites. */
 export type CopyAudioFile = (source: AudioFile) => Promise<AudioFile>;
 
 interface Destination {
@@ -50,8 +50,12 @@ export async function createRootWriter(
   }
 
   return async (source) => {
-    const coverFile = source.coverFile && (await copyCover(source.coverFile));
+    const coverFiles: RootFile[] = [];
+    for (const cover of source.coverFiles) {
+      const coverCopy = await copyCover(cover);
+      if (coverCopy !== null) coverFiles.push(coverCopy);
+    }
     const copy = await copyFile(source);
-    return { ...copy, storage: destination.storage, format: source.format, coverFile };
+    return { ...copy, storage: destination.storage, format: source.format, coverFiles };
   };
 }

@@ -1,4 +1,5 @@
 import type { StorageKind, TrackFormat } from '@/database/library.types';
+import { appendToGroup } from '@/lib/groups';
 import { getParentPath } from '@/lib/relative-paths';
 import { forEachInSlices } from '@/lib/time-slicing';
 import { createFileKey, locateAlbum } from '../library/library-keys';
@@ -9,8 +10,8 @@ export interface AudioFile extends RootFile {
   storage: StorageKind;
   /** From the extension. */
   format: TrackFormat;
-  /** The picture to use if the file has no embedded one. */
-  coverFile: RootFile | null;
+  /** The pictures to try, in order, if the file has no embedded one. A directory shares one array. */
+  coverFiles: RootFile[];
 }
 
 export interface RootListings {
@@ -21,42 +22,44 @@ export interface RootListings {
   unavailableRoots: StorageKind[];
 }
 
-export function getCoverSignature({ coverFile }: AudioFile): string {
-  return coverFile === null ? '' : `${coverFile.sizeBytes}:${coverFile.modifiedAt}`;
+export function getCoverSignature({ coverFiles }: AudioFile): string {
+  return coverFiles.map(({ sizeBytes, modifiedAt }) => `${sizeBytes}:${modifiedAt}`).join();
 }
 
-/** Selects the audio files, and gives each the cover of its directory or of its album's. */
+/** Alphabetical order prefers `cover` to `folder`, whatever the order of the listing. */
+function compareCovers(left: RootFile, right: RootFile): number {
+  return left.name.toLowerCase() < right.name.toLowerCase() ? -1 : 1;
+}
+
+/** Selects the audio files, and gives each the covers of its directory and of its album's. */
 export async function findAudioFiles(
   storage: StorageKind,
   files: RootFile[],
 ): Promise<AudioFile[]> {
-  const coversByDirectory = new Map<string, RootFile | null>();
+  const ownCoversByDirectory = new Map<string, RootFile[]>();
   await forEachInSlices(files, (file) => {
     if (!isCoverName(file.name)) return;
-    const directory = getParentPath(file.relativePath);
-    const otherCover = coversByDirectory.get(directory);
-    // Alphabetical order prefers `cover` to `folder`, whatever the order of the listing.
-    if (!otherCover || file.name.toLowerCase() < otherCover.name.toLowerCase()) {
-      coversByDirectory.set(directory, file);
-    }
+    appendToGroup(ownCoversByDirectory, getParentPath(file.relativePath), file);
   });
 
-  function findCover(directory: string): RootFile | null {
-    let cover = coversByDirectory.get(directory);
-    if (cover === undefined) {
+  const coversByDirectory = new Map<string, RootFile[]>();
+  function findCovers(directory: string): RootFile[] {
+    let covers = coversByDirectory.get(directory);
+    if (covers === undefined) {
+      const ownCovers = (ownCoversByDirectory.get(directory) ?? []).sort(compareCovers);
       const isDiscDirectory = locateAlbum(directory).discNo !== null;
-      cover = isDiscDirectory ? findCover(getParentPath(directory)) : null;
-      coversByDirectory.set(directory, cover);
+      covers = isDiscDirectory ? ownCovers.concat(findCovers(getParentPath(directory))) : ownCovers;
+      coversByDirectory.set(directory, covers);
     }
-    return cover;
+    return covers;
   }
 
   const audioFiles: AudioFile[] = [];
   await forEachInSlices(files, (file) => {
     const format = getFormatFromName(file.name);
     if (format === null) return;
-    const coverFile = findCover(getParentPath(file.relativePath));
-    audioFiles.push({ ...file, storage, format, coverFile });
+    const coverFiles = findCovers(getParentPath(file.relativePath));
+    audioFiles.push({ ...file, storage, format, coverFiles });
   });
   return audioFiles;
 }

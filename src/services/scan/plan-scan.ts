@@ -42,7 +42,7 @@ function hasNewState({ record, file }: KnownFile): boolean {
 }
 
 function hasNewCover({ record, file }: KnownFile): boolean {
-  if (record.coverSignature === null || file.coverFile?.isCloudOnly) return false;
+  if (record.coverSignature === null || file.coverFiles[0]?.isCloudOnly) return false;
   return record.coverSignature !== getCoverSignature(file);
 }
 

@@ -31,27 +31,32 @@ export interface ReadResult extends TrackRows {
 
 type Artwork = Pick<FileContent, 'artworkPath' | 'coverSignature'>;
 
+/** Its signature differs from that of any cover, so the next scan tries again. */
+const UNREAD_ARTWORK: Artwork = { artworkPath: null, coverSignature: '' };
+
 interface Dependencies {
   device: Device;
   fileStorage: FileStorage;
   mediaProbe: MediaProbe;
 }
 
-/** Returns a function that stores a file's directory cover. It reads each cover once. */
+/** Returns a function that stores the first valid cover of a file. It reads each cover once. */
 export function createCoverReader(extractArtwork: ExtractArtwork) {
-  const artworkPaths = new Map<string, Promise<string | null>>();
-  return async (file: AudioFile): Promise<Artwork> => {
-    const { coverFile } = file;
-    const noArtwork = { artworkPath: null, coverSignature: '' };
-    if (coverFile === null || coverFile.isCloudOnly) return noArtwork;
-    const artworkPath = artworkPaths.get(coverFile.path) ?? extractArtwork(coverFile.path);
-    artworkPaths.set(coverFile.path, artworkPath);
-    // After a failure, the differing signature makes the next scan try again.
-    return artworkPath.then(
-      (path) => ({ artworkPath: path, coverSignature: getCoverSignature(file) }),
-      () => noArtwork,
-    );
-  };
+  const extractionsByPath = new Map<string, Promise<string | null>>();
+
+  async function readFirstValidCover(file: AudioFile): Promise<Artwork> {
+    const coverSignature = getCoverSignature(file);
+    for (const { path, isCloudOnly } of file.coverFiles) {
+      if (isCloudOnly) return UNREAD_ARTWORK;
+      const extraction = extractionsByPath.get(path) ?? extractArtwork(path);
+      extractionsByPath.set(path, extraction);
+      const artworkPath = await extraction;
+      if (artworkPath !== null) return { artworkPath, coverSignature };
+    }
+    return { artworkPath: null, coverSignature };
+  }
+
+  return (file: AudioFile) => readFirstValidCover(file).catch(() => UNREAD_ARTWORK);
 }
 
 /** Reads tags, audio properties and artwork. It omits a file that has disappeared since the listing. */

@@ -51,7 +51,7 @@ export async function updateCovers(
   { artworkStore, database }: ReconcileDependencies,
   knownFiles: KnownFile[],
 ): Promise<void> {
-  for (const group of groupItems(knownFiles, ({ file }) => file.coverFile).values()) {
+  for (const group of groupItems(knownFiles, ({ file }) => file.coverFiles).values()) {
     const [firstKnownFile] = group;
     if (firstKnownFile === undefined) continue;
     await artworkStore.addArtwork(async (extractArtwork) => {

@@ -90,7 +90,7 @@ export async function listFilePairs(
 
   const sourceStorage = getSourceStorage(target);
   const songs = await findAudioFiles(sourceStorage, filesByStorage[sourceStorage]);
-  const covers = new Set(songs.flatMap((song) => song.coverFile ?? []));
+  const covers = new Set(songs.flatMap((song) => song.coverFiles));
   return { songs: songs.map(createPair), covers: [...covers].map(createPair) };
 }
 
