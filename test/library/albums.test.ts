@@ -47,6 +47,9 @@ test.each([
   ['Album/CD1', 'Album/CD2'],
   ['Album/Disc 1 - Studio', 'Album/Disc 2 - Live'],
   ['Album (Disc 1)', 'Album (Disc 2)'],
+  ['Album/Disc One', 'Album/Disc Two'],
+  ['Album/LP1', 'Album/LP2'],
+  ['Album/Side A', 'Album/Side B'],
 ])('joins %s and %s into one album in disc order', async (firstDirectory, secondDirectory) => {
   const app = await createLibraryApp({
     [`${secondDirectory}/1.flac`]: { album: 'Album', title: 'A', trackNo: 1 },
@@ -124,4 +127,19 @@ test('replaces the album and the artist of a retagged file', async () => {
 
   expect(await app.library.listAlbums()).toMatchObject([{ title: 'New album' }]);
   expect(await app.library.listArtists()).toMatchObject([{ name: 'New artist', albumCount: 1 }]);
+});
+
+test('numbers the sides of a record by their directories, not by their shared disc tag', async () => {
+  const app = await createLibraryApp({
+    'Album/Side C/1.flac': { album: 'Album', title: 'C', discNo: 2 },
+    'Album/Side D/1.flac': { album: 'Album', title: 'D', discNo: 2 },
+  });
+
+  expect(await app.listTracks()).toMatchObject([{ discNo: 3 }, { discNo: 4 }]);
+});
+
+test('takes no disc number from a directory that is named after its album', async () => {
+  const app = await createLibraryApp({ 'Artist/LP2/1.flac': { album: 'LP2' } });
+
+  expect(await app.listTracks()).toMatchObject([{ discNo: null }]);
 });

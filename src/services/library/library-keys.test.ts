@@ -24,6 +24,17 @@ test.each([
   ['A/Disc 1 The Early Years', 'A', 1],
   ['A/CD2_Live', 'A', 2],
   ['A/Digital Media 02', 'A', 2],
+  ['A/Disc One', 'A', 1],
+  ['A/CD Two - Live', 'A', 2],
+  ['A/LP1', 'A', 1],
+  ['A/Side A', 'A', 1],
+  ['A/side c (Live)', 'A', 3],
+  ['A/LP2/Side B', 'A', 4],
+  ['A/LP2/Side D', 'A', 4],
+  ['A/Blue LP2', 'A/Blue LP2', null],
+  ['A/LP 24-96', 'A/LP 24-96', null],
+  ['A/Discovery', 'A/Discovery', null],
+  ['A/Side Effects', 'A/Side Effects', null],
   ['A/CD 16 bit', 'A/CD 16 bit', null],
   ['A/SACD 5.1', 'A/SACD 5.1', null],
   ['A/Disco 2000', 'A/Disco 2000', null],
@@ -31,5 +42,5 @@ test.each([
   ['A/Blue CD 1987', 'A/Blue CD 1987', null],
   ['A/Blue [CD 16-44]', 'A/Blue [CD 16-44]', null],
 ])('locates %s in %s as disc %s', (directory, albumDirectory, discNo) => {
-  expect(locateAlbum(directory)).toEqual({ albumDirectory, discNo });
+  expect(locateAlbum(directory)).toMatchObject({ albumDirectory, discNo });
 });

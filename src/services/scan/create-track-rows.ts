@@ -9,6 +9,7 @@ import {
   createArtistId,
   createTrackId,
   locateAlbum,
+  type AlbumLocation,
 } from '../library/library-keys';
 import { UNKNOWN_ALBUM, UNKNOWN_ARTIST } from '../library/placeholder-names';
 import { joinNames, type TrackTags } from '../tags/interpret-tags';
@@ -47,10 +48,19 @@ function createArtistRows(trackId: string, names: string[]): TrackArtistRow[] {
   return [...rowsByArtistId.values()];
 }
 
+function chooseDiscNo(tags: TrackTags, directory: string, location: AlbumLocation): number | null {
+  // An album can have a title such as "LP2".
+  if (tags.album === getBaseName(directory)) return tags.discNo;
+  // Discs that were ripped one by one are often all tagged as disc 1, and two sides share a tag.
+  const isTagAmbiguous = (tags.discNo ?? 1) === 1 || location.isSide;
+  return isTagAmbiguous ? (location.discNo ?? tags.discNo) : tags.discNo;
+}
+
 export function createTrackRows(file: AudioFile, content: FileContent, addedAt: number): TrackRows {
   const { tags, properties } = content;
   const id = createTrackId(file);
-  const location = locateAlbum(getParentPath(file.relativePath));
+  const directory = getParentPath(file.relativePath);
+  const location = locateAlbum(directory);
 
   const title = tags.title ?? getStem(file.name);
   const albumArtist = joinNames(tags.albumArtists);
@@ -59,8 +69,7 @@ export function createTrackRows(file: AudioFile, content: FileContent, addedAt: 
   // Until it is downloaded, a file has only its directory to tell its album.
   const directoryAlbum = file.isCloudOnly ? getBaseName(location.albumDirectory) : '';
   const album = tags.album ?? (directoryAlbum || UNKNOWN_ALBUM);
-  // Discs that were ripped one by one are often all tagged as disc 1.
-  const discNo = (tags.discNo ?? 1) === 1 ? (location.discNo ?? tags.discNo) : tags.discNo;
+  const discNo = chooseDiscNo(tags, directory, location);
 
   const artistId = createArtistId(mainArtist);
   const albumArtistId = tags.albumArtists[0] ? createArtistId(tags.albumArtists[0]) : null;
