@@ -12,6 +12,7 @@ import {
   LOSSY_FIXTURES,
 } from '../fixtures/audio/catalog';
 import { createSignal, createSweep, getToneSample } from '../fixtures/audio/signals';
+import { createVorbisFile } from '../support/audio-files/ogg';
 import { createId3Tag } from '../support/audio-files/tags';
 import {
   CD_FORMAT,
@@ -133,6 +134,18 @@ describe('lossy audio', () => {
       4,
     );
   });
+
+  test.each([0, 500, 1024, 1_000_000])(
+    'Ogg Vorbis that starts at granule position %i has no end padding',
+    async (startGranulePosition) => {
+      const frameCount = 100_000;
+      const bytes = createVorbisFile({}, 44_100, frameCount, startGranulePosition);
+
+      const { samples } = await renderFiles([writeTemporaryFile('offset.ogg', bytes)]);
+
+      expect(samples.length / 2).toBe(frameCount);
+    },
+  );
 
   test('each link of a chained Ogg file plays with its own codebooks', async () => {
     const links = ['sweep-short-vorbis.ogg', 'sweep-vorbis.ogg'];

@@ -98,7 +98,12 @@ function packVorbisSetup(): Buffer {
   return Buffer.from(bits.toString(16).padStart(Math.ceil(bitCount / 8) * 2, '0'), 'hex').reverse();
 }
 
-export function createVorbisFile(options: TagOptions, sampleRate: number, frameCount: number) {
+export function createVorbisFile(
+  options: TagOptions,
+  sampleRate: number,
+  frameCount: number,
+  startGranulePosition = 0,
+) {
   const headers = [
     // 0xbb sets both block sizes to 2,048, so each packet after the first yields 1,024 frames.
     concatBytes('\x01vorbis', [0, 0, 0, 0, 2], encodeLittleEndian(sampleRate, 16), [0xbb, 1]),
@@ -106,7 +111,11 @@ export function createVorbisFile(options: TagOptions, sampleRate: number, frameC
     concatBytes('\x05vorbis', packVorbisSetup()),
   ];
   const packets = Array<Buffer>(Math.ceil(frameCount / 1024) + 1).fill(Buffer.alloc(1));
-  return createStream(headers, packets, (count) => Math.min((count - 1) * 1024, frameCount));
+  return createStream(
+    headers,
+    packets,
+    (count) => startGranulePosition + Math.min((count - 1) * 1024, frameCount),
+  );
 }
 
 export function createOggFlacFile(options: TagOptions, sampleRate: number, frameCount: number) {
