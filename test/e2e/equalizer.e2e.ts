@@ -61,7 +61,7 @@ test('showing imported bands on the sliders does not round their values', async 
   await importFilters();
 
   await getButton(translate('equalizer.nextBand')).click();
-  await app.getByText('14 Hz').waitFor();
+  await app.getByText('14 Hz', { exact: true }).waitFor();
   await getButton(translate('equalizer.previousBand')).click();
   await app.getByText('1.83 kHz').waitFor();
 
