@@ -7,9 +7,9 @@
     <link rel="icon" href="data:," />
     <style>
       @font-face {
- font-family: StatusBar;
- src: url('/preview/heading.ttf');
- }
+        font-family: StatusBar;
+        src: url('/preview/heading.ttf');
+      }
       :root {
         --inset-top: 20px;
         --inset-bottom: 0px;
@@ -45,7 +45,9 @@
         max-width: 240px;
         margin: auto;
         color: #b4b4c0;
-        font: 15px/22px system-ui, sans-serif;
+        font:
+          15px/22px system-ui,
+          sans-serif;
         text-align: center;
       }
       /* A desktop browser reports no insets, so the element that measures them gets a phone's. */
@@ -97,7 +99,9 @@
   <body>
     <div id="root"></div>
     <div id="stopped-notice" hidden>
-      <p>The app has stopped: its data was reset, it is open in another tab, or the server ended.</p>
+      <p>
+        The app has stopped: its data was reset, it is open in another tab, or the server ended.
+      </p>
       <a href="/">Start the app</a>
     </div>
     <div id="status-bar" aria-hidden="true">
