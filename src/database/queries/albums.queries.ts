@@ -1,17 +1,11 @@
-import { and, count, eq, getTableColumns, inArray, not, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, inArray, not, sql } from 'drizzle-orm';
 import type { Orm } from '../database';
 import type { Album, AlbumRow, ListOptions, ListSummary, SearchOptions } from '../library.types';
 import { albums } from '../schema/albums';
 import { trackArtists } from '../schema/artists';
 import { isVisible, tracks } from '../schema/tracks';
-import {
-  getInitial,
-  isInList,
-  matchesSearch,
-  NO_LIMIT,
-  summarizeGroups,
-  upsertRows,
-} from './sql-fragments';
+import { getListSummary } from './list-summary.queries';
+import { isInList, matchesSearch, NO_LIMIT, upsertRows } from './sql-fragments';
 import { CHRONOLOGICAL_ALBUM_ORDER } from './tracks.queries';
 
 const { sortKey, searchText, albumKey, fallbackArtworkPath, ...publicColumns } =
@@ -35,18 +29,8 @@ export async function listAlbums(
     .offset(offset);
 }
 
-export async function getAlbumSummary(
-  orm: Orm,
-  { search }: SearchOptions = {},
-): Promise<ListSummary> {
-  const initial = getInitial(sortKey);
-  const groups = await orm
-    .select({ initial, rowCount: count() })
-    .from(albums)
-    .where(matchesSearch(searchText, search))
-    .groupBy(initial)
-    .orderBy(initial);
-  return summarizeGroups(groups);
+export function getAlbumSummary(orm: Orm, options?: SearchOptions): Promise<ListSummary> {
+  return getListSummary(orm, albums, options);
 }
 
 export async function getAlbum(orm: Orm, albumId: string): Promise<Album | null> {

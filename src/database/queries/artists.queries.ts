@@ -4,14 +4,8 @@ import type { Artist, ListOptions, ListSummary, SearchOptions } from '../library
 import { albums } from '../schema/albums';
 import { artists, trackArtists } from '../schema/artists';
 import { isVisible, tracks } from '../schema/tracks';
-import {
-  getInitial,
-  isInList,
-  matchesSearch,
-  NO_LIMIT,
-  summarizeGroups,
-  upsertRows,
-} from './sql-fragments';
+import { getListSummary } from './list-summary.queries';
+import { isInList, matchesSearch, NO_LIMIT, upsertRows } from './sql-fragments';
 
 const { sortKey, searchText, ...artistColumns } = getTableColumns(artists);
 
@@ -28,18 +22,8 @@ export async function listArtists(
     .offset(offset);
 }
 
-export async function getArtistSummary(
-  orm: Orm,
-  { search }: SearchOptions = {},
-): Promise<ListSummary> {
-  const initial = getInitial(sortKey);
-  const groups = await orm
-    .select({ initial, rowCount: count() })
-    .from(artists)
-    .where(matchesSearch(searchText, search))
-    .groupBy(initial)
-    .orderBy(initial);
-  return summarizeGroups(groups);
+export function getArtistSummary(orm: Orm, options?: SearchOptions): Promise<ListSummary> {
+  return getListSummary(orm, artists, options);
 }
 
 export async function getArtist(orm: Orm, artistId: string): Promise<Artist | null> {
